@@ -1,0 +1,44 @@
+import * as z from 'zod';
+import { latField, lngField } from './fields';
+import { NEARBY_METRES } from './limits';
+import { refusal } from './refusals';
+
+export interface Point {
+  lat: number;
+  lng: number;
+}
+
+export const placeSchema = z.object({ lat: latField, lng: lngField, accuracy: z.number().min(0).default(0) });
+export type Place = z.infer<typeof placeSchema>;
+
+export const placeFlagSchema = z.enum(['no_location', 'override']);
+export type PlaceFlag = z.infer<typeof placeFlagSchema>;
+export const PLACE_FLAG_WORDS: Record<PlaceFlag, string> = { no_location: 'no location', override: 'override' };
+
+const EARTH_RADIUS_METRES = 6_371_000;
+const TOWN_SPEED_METRES_PER_MINUTE = 400;
+
+export function metresBetween(from: Point, to: Point): number {
+  const radians = (degrees: number): number => (degrees * Math.PI) / 180;
+  const haversine =
+    Math.sin(radians(to.lat - from.lat) / 2) ** 2 +
+    Math.cos(radians(from.lat)) * Math.cos(radians(to.lat)) * Math.sin(radians(to.lng - from.lng) / 2) ** 2;
+  return 2 * EARTH_RADIUS_METRES * Math.asin(Math.min(1, Math.sqrt(haversine)));
+}
+
+export function estimateMinutes(metres: number): number {
+  return Math.max(1, Math.round(metres / TOWN_SPEED_METRES_PER_MINUTE));
+}
+
+/** The 300 m rule. Returns what the supervisor should see beside the confirmation. */
+export function checkPlace(
+  place: Place | undefined,
+  target: Point,
+  overrideNote: string | undefined,
+): PlaceFlag | null {
+  if (!place) return 'no_location';
+  const metres = metresBetween(place, target);
+  if (metres - place.accuracy <= NEARBY_METRES) return null;
+  if (overrideNote) return 'override';
+  throw refusal('too_far', metres);
+}

@@ -1,0 +1,20 @@
+export function plural(count: number, noun: string): string {
+  return `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+export function goods(qty: number, itemName: string): string {
+  return `${qty.toLocaleString('en-US')} × ${itemName}`;
+}
+
+export function route(fromCode: string | null | undefined, toCode: string | null | undefined): string {
+  if (fromCode && toCode) return `${fromCode} → ${toCode}`;
+  if (fromCode) return `From ${fromCode}`;
+  return toCode ? `To ${toCode}` : '';
+}
+
+export function distanceWords(metres: number): string {
+  return metres < 950 ? `${Math.round(metres / 10) * 10} m` : `${(metres / 1000).toFixed(1)} km`;
+}
+
+export const SHORT_REASONS = ['Not on the shelf', 'Damaged', 'Cannot reach it'] as const;
+export const BIN_FULL_REASON = 'Bin is full';

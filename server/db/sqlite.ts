@@ -1,0 +1,27 @@
+import Database from 'better-sqlite3';
+import { Kysely, SqliteDialect, type SqliteStatement } from 'kysely';
+import { LRUCache } from 'lru-cache';
+import type { Driver } from './driver';
+
+export function openSqlite(file: string): Driver {
+  const database = new Database(file);
+  database.pragma('journal_mode = WAL');
+  database.pragma('synchronous = FULL');
+  database.pragma('foreign_keys = ON');
+  database.pragma('cache_size = -32000');
+  // Fewer, larger checkpoints write each busy page once instead of many times.
+  database.pragma('wal_autocheckpoint = 10000');
+  database.pragma('journal_size_limit = 67108864');
+
+  const statements = new LRUCache<string, Database.Statement>({
+    max: 500,
+    memoMethod: (text) => database.prepare(text),
+  });
+  const prepare = (text: string): SqliteStatement => {
+    // A full disk ends the transaction itself, and a second rollback would hide that cause.
+    const ended = text === 'rollback' && !database.inTransaction;
+    return statements.memo(ended ? 'select 1' : text) as SqliteStatement;
+  };
+  const dialect = new SqliteDialect({ database: { prepare, close: () => database.close() } });
+  return { dialect: 'sqlite', db: new Kysely({ dialect }) };
+}
