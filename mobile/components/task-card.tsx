@@ -1,0 +1,19 @@
+import { STATUS_WORDS, type TaskSummary } from '@fieldops/domain/tasks/task';
+import type { ReactElement, ReactNode } from 'react';
+import { STATUS_TONES, TASK_LOOKS } from '@/constants/icons';
+import { shortTime } from '@/services/times';
+import { Across, Card, Pill, Row } from './card';
+
+export function TaskCard({ task, detail, onPress, children }: { task: TaskSummary; detail: string; onPress?(): void; children?: ReactNode }): ReactElement {
+  return (
+    <Card>
+      <Row {...TASK_LOOKS[task.type]} title={task.title} detail={detail} onPress={onPress}>
+        <Across wrap>
+          <Pill label={STATUS_WORDS[task.status]} tone={STATUS_TONES[task.status]} />
+          <Pill label={`Due ${shortTime(task.dueAt)}`} icon="time-outline" />
+        </Across>
+      </Row>
+      {children}
+    </Card>
+  );
+}
