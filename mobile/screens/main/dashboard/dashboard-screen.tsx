@@ -1,0 +1,50 @@
+import { type ReactElement, useState } from 'react';
+import { Choices, IconButton } from '@/components/button';
+import { Across } from '@/components/card';
+import { Screen } from '@/components/screen';
+import { Sheet } from '@/components/sheet';
+import { Empty } from '@/components/states';
+import { useRoutes } from '@/hooks/use-routes';
+import { useSite } from '@/hooks/use-site';
+import { refreshAll } from '@/stores/session';
+import { SiteBoard } from './site-board';
+
+export function DashboardScreen(): ReactElement {
+  const routes = useRoutes();
+  const { site, sites, chooseSite } = useSite();
+  const [choosing, setChoosing] = useState(false);
+  const actions = site && (
+    <Across>
+      {sites.length > 1 && <IconButton icon="business-outline" label="Change site" onPress={() => setChoosing(true)} />}
+      <IconButton
+        icon="add"
+        label="New task"
+        tone="onFill"
+        surface="fill"
+        onPress={() => routes.navigate('TaskForm', { siteId: site.id })}
+      />
+    </Across>
+  );
+  return (
+    <Screen title="Dashboard" subtitle={site?.name} action={actions} onRefresh={() => void refreshAll()}>
+      {site ? (
+        <SiteBoard key={site.id} siteId={site.id} />
+      ) : (
+        <Empty icon="business-outline" title="No sites yet — create one" detail="An admin adds sites in the Catalog." />
+      )}
+      {choosing && (
+        <Sheet title="Choose a site" onClose={() => setChoosing(false)}>
+          <Choices
+            label="Site"
+            options={sites.map(({ id, name }) => ({ value: id, label: name }))}
+            chosen={site?.id}
+            onPress={(id) => {
+              chooseSite(id);
+              setChoosing(false);
+            }}
+          />
+        </Sheet>
+      )}
+    </Screen>
+  );
+}

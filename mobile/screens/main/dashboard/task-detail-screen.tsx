@@ -1,0 +1,34 @@
+import { tasksApi } from '@fieldops/domain/api/tasks';
+import { TASK_TYPES, taskLabel } from '@fieldops/domain/tasks/task';
+import type { ReactElement } from 'react';
+import { Screen } from '@/components/screen';
+import { Skeleton, Trouble } from '@/components/states';
+import { TaskCard } from '@/components/task-card';
+import type { RouteProps } from '@/constants/routes';
+import { useServerQuery } from '@/hooks/use-server';
+import { TaskActions } from './task-actions';
+import { TaskLines } from './task-lines';
+import { TaskTimeline } from './task-timeline';
+import { progressWords } from './task-words';
+
+export function TaskDetailScreen({ route, navigation }: RouteProps<'TaskDetail'>): ReactElement {
+  const { data: task, error, refetch } = useServerQuery(tasksApi.detail, { params: { id: route.params.taskId } });
+  return (
+    <Screen
+      title={task ? taskLabel(task.type, task.number) : 'Task'}
+      subtitle={task && TASK_TYPES[task.type].name}
+      onBack={() => navigation.goBack()}
+      footer={task && <TaskActions task={task} />}
+    >
+      <Trouble error={error} onRetry={() => void refetch()} />
+      {!task && !error && <Skeleton />}
+      {task && (
+        <>
+          <TaskCard task={task} detail={progressWords(task)} />
+          <TaskLines lines={task.lines} />
+          <TaskTimeline events={task.events} />
+        </>
+      )}
+    </Screen>
+  );
+}
