@@ -1,0 +1,57 @@
+import { type ReactElement, useState } from 'react';
+import { Choices, IconButton } from '@/components/button';
+import { Screen } from '@/components/screen';
+import { useSite } from '@/hooks/use-site';
+import { ItemList } from './item-list';
+import { ItemSheet } from './item-sheet';
+import { LocationList } from './location-list';
+import { LocationSheet } from './location-sheet';
+import { SiteList } from './site-list';
+import { SiteSheet } from './site-sheet';
+
+const SECTIONS = [
+  { value: 'site', label: 'Sites' },
+  { value: 'location', label: 'Locations' },
+  { value: 'item', label: 'Items' },
+] as const;
+type Section = (typeof SECTIONS)[number]['value'];
+
+export function CatalogScreen(): ReactElement {
+  const { site, sites, chooseSite } = useSite();
+  const [chosen, setChosen] = useState<Section>('site');
+  const [adding, setAdding] = useState<Section>();
+  // A location needs a site, so until there is one that section asks for it.
+  const section = chosen === 'location' && !site ? 'site' : chosen;
+  const close = (): void => setAdding(undefined);
+  return (
+    <Screen
+      title="Catalog"
+      subtitle={section === 'site' ? 'All sites' : site?.name}
+      action={
+        <IconButton
+          icon="add"
+          label={`New ${section}`}
+          tone="onFill"
+          surface="fill"
+          onPress={() => setAdding(section)}
+        />
+      }
+    >
+      <Choices label="Section" options={SECTIONS} chosen={chosen} onPress={setChosen} />
+      {section !== 'site' && sites.length > 1 && (
+        <Choices
+          label="Site"
+          options={sites.map(({ id, name }) => ({ value: id, label: name }))}
+          chosen={site?.id}
+          onPress={chooseSite}
+        />
+      )}
+      {section === 'site' && <SiteList />}
+      {section === 'location' && site && <LocationList siteId={site.id} />}
+      {section === 'item' && <ItemList siteId={site?.id} />}
+      {adding === 'site' && <SiteSheet onClose={close} />}
+      {adding === 'location' && site && <LocationSheet siteId={site.id} onClose={close} />}
+      {adding === 'item' && <ItemSheet onClose={close} />}
+    </Screen>
+  );
+}
