@@ -265,3 +265,8 @@ export function stepLine(draft: LineDraft, event: LineEvent, facts: LineFacts): 
       return draft.stage === 'confirm' ? post(draft, line, draft.toLocationId, facts) : { draft };
   }
 }
+
+/** The task types that this step machine runs. */
+export function runsByLines({ type }: Pick<Task, 'type'>): boolean {
+  return type === 'move' || type === 'putaway' || type === 'pick';
+}

@@ -16,21 +16,58 @@ interface ButtonProps {
   grow?: boolean;
 }
 
-export function Button({ label, onPress, kind = 'primary', busy = false, disabled = false, grow }: ButtonProps): ReactElement {
+export function Button({
+  label,
+  onPress,
+  kind = 'primary',
+  busy = false,
+  disabled = false,
+  grow,
+}: ButtonProps): ReactElement {
   const colors = useColors();
   const tone = ({ primary: 'onFill', plain: 'text', danger: 'error' } as const)[kind];
-  const surface = kind === 'primary' ? { backgroundColor: colors.fill, borderColor: colors.fill } : { borderColor: colors.border };
+  const surface =
+    kind === 'primary' ? { backgroundColor: colors.fill, borderColor: colors.fill } : { borderColor: colors.border };
   return (
-    <Pressable role="button" aria-label={label} disabled={disabled || busy} onPress={onPress} style={({ pressed }) => [styles.button, surface, grow && { flex: 1 }, (pressed || disabled) && styles.dim]}>
-      {busy ? <ActivityIndicator aria-label="Working" color={colors[tone]} /> : <Words kind="strong" tone={tone} centred>{label}</Words>}
+    <Pressable
+      role="button"
+      aria-label={label}
+      disabled={disabled || busy}
+      onPress={onPress}
+      style={({ pressed }) => [styles.button, surface, grow && { flex: 1 }, (pressed || disabled) && styles.dim]}
+    >
+      {busy ? (
+        <ActivityIndicator aria-label="Working" color={colors[tone]} />
+      ) : (
+        <Words kind="strong" tone={tone} centred>
+          {label}
+        </Words>
+      )}
     </Pressable>
   );
 }
 
-export function IconButton({ icon, label, onPress, tone = 'accent', surface }: { icon: IconName; label: string; onPress(): void; tone?: Tone; surface?: Tone }): ReactElement {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  tone = 'accent',
+  surface,
+}: {
+  icon: IconName;
+  label: string;
+  onPress(): void;
+  tone?: Tone;
+  surface?: Tone;
+}): ReactElement {
   const colors = useColors();
   return (
-    <Pressable role="button" aria-label={label} onPress={onPress} style={({ pressed }) => [styles.round, surface && { backgroundColor: colors[surface] }, pressed && styles.dim]}>
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={onPress}
+      style={({ pressed }) => [styles.round, surface && { backgroundColor: colors[surface] }, pressed && styles.dim]}
+    >
       <Icon name={icon} tone={tone} size={24} />
     </Pressable>
   );
@@ -51,9 +88,18 @@ export function Choices<Value extends string>({ label, options, chosen, onPress 
     <View role={many ? 'group' : 'radiogroup'} aria-label={label} style={styles.choices}>
       {options.map((option) => {
         const on = many ? chosen.includes(option.value) : chosen === option.value;
-        const surface = { borderColor: on ? colors.accent : colors.border, backgroundColor: on ? tint(colors.accent) : colors.card };
+        const surface = {
+          borderColor: on ? colors.accent : colors.border,
+          backgroundColor: on ? tint(colors.accent) : colors.card,
+        };
         return (
-          <Pressable key={option.value} role={many ? 'checkbox' : 'radio'} aria-checked={on} onPress={() => onPress(option.value)} style={({ pressed }) => [styles.button, surface, pressed && styles.dim]}>
+          <Pressable
+            key={option.value}
+            role={many ? 'checkbox' : 'radio'}
+            aria-checked={on}
+            onPress={() => onPress(option.value)}
+            style={({ pressed }) => [styles.button, surface, pressed && styles.dim]}
+          >
             <Words tone={on ? 'accent' : 'text'}>{option.label}</Words>
           </Pressable>
         );
@@ -63,8 +109,22 @@ export function Choices<Value extends string>({ label, options, chosen, onPress 
 }
 
 const styles = StyleSheet.create({
-  button: { minHeight: SPACE.target, borderRadius: 14, borderWidth: 1, paddingHorizontal: 14, paddingVertical: 8, alignItems: 'center', justifyContent: 'center' },
-  round: { width: SPACE.target, height: SPACE.target, borderRadius: SPACE.target / 2, alignItems: 'center', justifyContent: 'center' },
+  button: {
+    minHeight: SPACE.target,
+    borderRadius: 14,
+    borderWidth: 1,
+    paddingHorizontal: 14,
+    paddingVertical: 8,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  round: {
+    width: SPACE.target,
+    height: SPACE.target,
+    borderRadius: SPACE.target / 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   choices: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   dim: { opacity: 0.55 },
 });

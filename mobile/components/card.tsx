@@ -7,11 +7,26 @@ import { useColors } from '@/hooks/use-colors';
 import { Icon, IconTile } from './icon';
 import { Words } from './words';
 
-export function Card({ children, glow, style }: { children: ReactNode; glow?: boolean; style?: StyleProp<ViewStyle> }): ReactElement {
+export function Card({
+  children,
+  glow,
+  style,
+}: {
+  children: ReactNode;
+  glow?: boolean;
+  style?: StyleProp<ViewStyle>;
+}): ReactElement {
   const colors = useColors();
   return (
     <View style={[styles.card, { backgroundColor: colors.card, borderColor: colors.border }, style]}>
-      {glow && <LinearGradient colors={[colors.card, colors.fill, colors.card]} start={[0, 0]} end={[1, 0]} style={styles.glow} />}
+      {glow && (
+        <LinearGradient
+          colors={[colors.card, colors.fill, colors.card]}
+          start={[0, 0]}
+          end={[1, 0]}
+          style={styles.glow}
+        />
+      )}
       {children}
     </View>
   );
@@ -46,14 +61,24 @@ export function Row({ title, detail, icon, tone, end, children, onPress }: RowPr
     </>
   );
   if (!onPress) return <View style={styles.across}>{content}</View>;
-  return <Pressable role="button" onPress={onPress} style={({ pressed }) => [styles.across, { minHeight: SPACE.target }, pressed && { opacity: 0.55 }]}>{content}</Pressable>;
+  return (
+    <Pressable
+      role="button"
+      onPress={onPress}
+      style={({ pressed }) => [styles.across, { minHeight: SPACE.target }, pressed && { opacity: 0.55 }]}
+    >
+      {content}
+    </Pressable>
+  );
 }
 
 export function Pill({ label, tone = 'muted', icon }: { label: string; tone?: Tone; icon?: IconName }): ReactElement {
   return (
     <View style={[styles.pill, { backgroundColor: tint(useColors()[tone]) }]}>
       {icon && <Icon name={icon} tone={tone} size={13} />}
-      <Words kind="tag" tone={tone}>{label}</Words>
+      <Words kind="tag" tone={tone}>
+        {label}
+      </Words>
     </View>
   );
 }
@@ -63,5 +88,12 @@ const styles = StyleSheet.create({
   glow: { position: 'absolute', top: -1, left: 20, right: 20, height: 1 },
   across: { flexDirection: 'row', alignItems: 'center', gap: SPACE.gap },
   text: { flex: 1, gap: 4 },
-  pill: { flexDirection: 'row', alignItems: 'center', gap: 4, borderRadius: 8, paddingHorizontal: 8, paddingVertical: 4 },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    borderRadius: 8,
+    paddingHorizontal: 8,
+    paddingVertical: 4,
+  },
 });

@@ -9,13 +9,33 @@ export function Field({ label, error, ...input }: TextInputProps & { label: stri
   return (
     <View style={styles.field}>
       <Words kind="label">{label}</Words>
-      <TextInput aria-label={label} autoCorrect={false} placeholderTextColor={colors.muted} {...input} style={[styles.input, { color: colors.text, backgroundColor: colors.card, borderColor: error ? colors.error : colors.border }]} />
-      {error ? <Words role="alert" kind="small" tone="error">{error}</Words> : null}
+      <TextInput
+        aria-label={label}
+        autoCorrect={false}
+        placeholderTextColor={colors.muted}
+        {...input}
+        style={[
+          styles.input,
+          { color: colors.text, backgroundColor: colors.card, borderColor: error ? colors.error : colors.border },
+        ]}
+      />
+      {error ? (
+        <Words role="alert" kind="small" tone="error">
+          {error}
+        </Words>
+      ) : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
-  input: { minHeight: SPACE.target, borderWidth: 1, borderRadius: 12, paddingHorizontal: 14, fontFamily: FONTS.regular, fontSize: 16 },
+  input: {
+    minHeight: SPACE.target,
+    borderWidth: 1,
+    borderRadius: 12,
+    paddingHorizontal: 14,
+    fontFamily: FONTS.regular,
+    fontSize: 16,
+  },
 });

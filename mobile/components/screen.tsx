@@ -21,7 +21,12 @@ interface ScreenProps {
 
 export function Screen({ title, subtitle, onBack, action, onRefresh, footer, children }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const page = { flex: 1, backgroundColor: useColors().page, paddingTop: insets.top, paddingBottom: onBack ? insets.bottom : 0 };
+  const page = {
+    flex: 1,
+    backgroundColor: useColors().page,
+    paddingTop: insets.top,
+    paddingBottom: onBack ? insets.bottom : 0,
+  };
   const pulls = onRefresh && Platform.OS !== 'web';
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
@@ -29,14 +34,24 @@ export function Screen({ title, subtitle, onBack, action, onRefresh, footer, chi
         <View style={[styles.column, styles.top, onBack && { paddingHorizontal: 4, paddingTop: 4 }]}>
           {onBack && <IconButton icon="chevron-back" label="Back" onPress={onBack} />}
           <View style={{ flex: 1 }}>
-            {onBack && subtitle ? <Words kind="label" centred>{subtitle}</Words> : null}
-            <Words role="heading" kind={onBack ? 'header' : 'title'} centred={!!onBack}>{title}</Words>
+            {onBack && subtitle ? (
+              <Words kind="label" centred>
+                {subtitle}
+              </Words>
+            ) : null}
+            <Words role="heading" kind={onBack ? 'header' : 'title'} centred={!!onBack}>
+              {title}
+            </Words>
             {!onBack && subtitle ? <Words kind="small">{subtitle}</Words> : null}
           </View>
           {onRefresh && !pulls && <IconButton icon="refresh" label="Refresh" onPress={onRefresh} />}
           {action ?? (onBack && <View style={{ width: SPACE.target }} />)}
         </View>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.column} refreshControl={pulls ? <RefreshControl refreshing={false} onRefresh={onRefresh} /> : undefined}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.column}
+          refreshControl={pulls ? <RefreshControl refreshing={false} onRefresh={onRefresh} /> : undefined}
+        >
           <SyncBanner />
           {children}
         </ScrollView>
@@ -47,6 +62,13 @@ export function Screen({ title, subtitle, onBack, action, onRefresh, footer, chi
 }
 
 const styles = StyleSheet.create({
-  column: { width: '100%', maxWidth: SPACE.column, alignSelf: 'center', paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.gap, gap: SPACE.gap },
+  column: {
+    width: '100%',
+    maxWidth: SPACE.column,
+    alignSelf: 'center',
+    paddingHorizontal: SPACE.gutter,
+    paddingBottom: SPACE.gap,
+    gap: SPACE.gap,
+  },
   top: { flexDirection: 'row', alignItems: 'center', paddingTop: SPACE.gutter, gap: 4 },
 });

@@ -7,7 +7,15 @@ import { IconButton } from './button';
 import { Words } from './words';
 
 /** Open for as long as it is mounted. */
-export function Sheet({ title, onClose, children }: { title: string; onClose(): void; children: ReactNode }): ReactElement {
+export function Sheet({
+  title,
+  onClose,
+  children,
+}: {
+  title: string;
+  onClose(): void;
+  children: ReactNode;
+}): ReactElement {
   const colors = useColors();
   const paddingBottom = useSafeAreaInsets().bottom + SPACE.gutter;
   return (
@@ -15,10 +23,14 @@ export function Sheet({ title, onClose, children }: { title: string; onClose(): 
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { backgroundColor: colors.scrim }]}>
         <View style={[styles.sheet, { backgroundColor: colors.page, borderColor: colors.border }]}>
           <View style={styles.top}>
-            <Words kind="header" role="heading" style={{ flex: 1 }}>{title}</Words>
+            <Words kind="header" role="heading" style={{ flex: 1 }}>
+              {title}
+            </Words>
             <IconButton icon="close" label="Close" onPress={onClose} />
           </View>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.body, { paddingBottom }]}>{children}</ScrollView>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.body, { paddingBottom }]}>
+            {children}
+          </ScrollView>
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -27,7 +39,14 @@ export function Sheet({ title, onClose, children }: { title: string; onClose(): 
 
 const styles = StyleSheet.create({
   scrim: { flex: 1, justifyContent: 'flex-end', alignItems: 'center' },
-  sheet: { width: '100%', maxWidth: 560, maxHeight: '90%', borderWidth: 1, borderTopLeftRadius: 24, borderTopRightRadius: 24 },
+  sheet: {
+    width: '100%',
+    maxWidth: 560,
+    maxHeight: '90%',
+    borderWidth: 1,
+    borderTopLeftRadius: 24,
+    borderTopRightRadius: 24,
+  },
   top: { flexDirection: 'row', alignItems: 'center', padding: 8, paddingLeft: SPACE.gutter },
   body: { paddingHorizontal: SPACE.gutter, gap: SPACE.gap },
 });

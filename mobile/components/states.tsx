@@ -12,8 +12,14 @@ export function Empty({ icon, title, detail }: { icon: IconName; title: string; 
   return (
     <View style={{ alignItems: 'center', gap: SPACE.gap, padding: 32 }}>
       <IconTile name={icon} size={64} />
-      <Words kind="header" centred>{title}</Words>
-      {detail ? <Words kind="small" centred>{detail}</Words> : null}
+      <Words kind="header" centred>
+        {title}
+      </Words>
+      {detail ? (
+        <Words kind="small" centred>
+          {detail}
+        </Words>
+      ) : null}
     </View>
   );
 }
@@ -38,12 +44,20 @@ export function Skeleton(): ReactElement {
 }
 
 /** Shows nothing while there is no error. */
-export function Trouble({ error, onRetry }: { error: { message: string } | null | undefined; onRetry?(): void }): ReactElement | null {
+export function Trouble({
+  error,
+  onRetry,
+}: {
+  error: { message: string } | null | undefined;
+  onRetry?(): void;
+}): ReactElement | null {
   const borderColor = useColors().error;
   if (!error) return null;
   return (
     <Card style={{ borderColor }}>
-      <Words role="alert" tone="error">{error.message}</Words>
+      <Words role="alert" tone="error">
+        {error.message}
+      </Words>
       {onRetry && <Button kind="plain" label="Try again" onPress={onRetry} />}
     </Card>
   );

@@ -4,7 +4,17 @@ import { STATUS_TONES, TASK_LOOKS } from '@/constants/icons';
 import { shortTime } from '@/services/times';
 import { Across, Card, Pill, Row } from './card';
 
-export function TaskCard({ task, detail, onPress, children }: { task: TaskSummary; detail: string; onPress?(): void; children?: ReactNode }): ReactElement {
+export function TaskCard({
+  task,
+  detail,
+  onPress,
+  children,
+}: {
+  task: TaskSummary;
+  detail: string;
+  onPress?(): void;
+  children?: ReactNode;
+}): ReactElement {
   return (
     <Card>
       <Row {...TASK_LOOKS[task.type]} title={task.title} detail={detail} onPress={onPress}>

@@ -3,7 +3,13 @@ import { StyleSheet, Text, type TextProps } from 'react-native';
 import { FONTS, type Tone } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 
-export function Words({ kind = 'body', tone, centred, style, ...rest }: TextProps & { kind?: keyof typeof kinds; tone?: Tone; centred?: boolean }): ReactElement {
+export function Words({
+  kind = 'body',
+  tone,
+  centred,
+  style,
+  ...rest
+}: TextProps & { kind?: keyof typeof kinds; tone?: Tone; centred?: boolean }): ReactElement {
   const color = useColors()[tone ?? (kind === 'small' || kind === 'label' ? 'muted' : 'text')];
   return <Text {...rest} style={[kinds[kind], { color }, centred && { textAlign: 'center' }, style]} />;
 }

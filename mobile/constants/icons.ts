@@ -13,4 +13,11 @@ export const TASK_LOOKS: Record<TaskType, { icon: IconName; tone: Tone }> = {
   delivery: { icon: 'car-outline', tone: 'pink' },
 };
 
-export const STATUS_TONES: Record<TaskStatus, Tone> = { open: 'warning', assigned: 'good', in_progress: 'accent', completed: 'good', failed: 'error', cancelled: 'muted' };
+export const STATUS_TONES: Record<TaskStatus, Tone> = {
+  open: 'warning',
+  assigned: 'good',
+  in_progress: 'accent',
+  completed: 'good',
+  failed: 'error',
+  cancelled: 'muted',
+};

@@ -1,11 +1,21 @@
 import type { Answer, Endpoint } from '@fieldops/domain/api/endpoint';
-import { useInfiniteQuery, useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useInfiniteQuery,
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import type { CallInput } from '@/services/api';
 import { ask, refreshAll } from '@/stores/session';
 
 // For screens that need the server. Each is fetched again whenever the socket or the poll reports a change.
 
-export function useServerQuery<Spec extends Endpoint>(spec: Spec, input: CallInput<Spec> = {}, enabled: boolean = true): UseQueryResult<Answer<Spec>> {
+export function useServerQuery<Spec extends Endpoint>(
+  spec: Spec,
+  input: CallInput<Spec> = {},
+  enabled: boolean = true,
+): UseQueryResult<Answer<Spec>> {
   return useQuery({ queryKey: [spec.path, input], queryFn: () => ask(spec, input), enabled });
 }
 
@@ -17,11 +27,16 @@ export interface ServerList<Row> {
   more: (() => void) | undefined;
 }
 
-export function useServerList<Spec extends Endpoint, Row>(spec: Spec, input: CallInput<Spec>, rowsOf: (page: Answer<Spec>) => Row[]): ServerList<Row> {
+export function useServerList<Spec extends Endpoint, Row>(
+  spec: Spec,
+  input: CallInput<Spec>,
+  rowsOf: (page: Answer<Spec>) => Row[],
+): ServerList<Row> {
   const pages = useInfiniteQuery({
     queryKey: [spec.path, input, 'pages'],
     initialPageParam: undefined as string | undefined,
-    queryFn: ({ pageParam }) => ask(spec, { ...input, query: { ...(input.query as object), cursor: pageParam } } as CallInput<Spec>),
+    queryFn: ({ pageParam }) =>
+      ask(spec, { ...input, query: { ...(input.query as object), cursor: pageParam } } as CallInput<Spec>),
     getNextPageParam: (page) => (page as { nextCursor: string | null }).nextCursor,
   });
   return {
@@ -32,6 +47,8 @@ export function useServerList<Spec extends Endpoint, Row>(spec: Spec, input: Cal
   };
 }
 
-export function useServerAction<Spec extends Endpoint>(spec: Spec): UseMutationResult<Answer<Spec>, Error, CallInput<Spec>> {
+export function useServerAction<Spec extends Endpoint>(
+  spec: Spec,
+): UseMutationResult<Answer<Spec>, Error, CallInput<Spec>> {
   return useMutation({ mutationFn: (input: CallInput<Spec>) => ask(spec, input), onSettled: refreshAll });
 }

@@ -13,19 +13,26 @@ export type Call = <Spec extends Endpoint>(spec: Spec, input?: CallInput<Spec>) 
 
 /** The message is fit to show. Status 0 means that no answer of ours came back. */
 export class CallError extends Error {
-  constructor(readonly status: number, readonly code: string, detail: string) {
+  constructor(
+    readonly status: number,
+    readonly code: string,
+    detail: string,
+  ) {
     super(detail);
   }
 }
 
-const unreachable = (): CallError => new CallError(0, 'unreachable', 'The server cannot be reached. Check your connection, then try again.');
+const unreachable = (): CallError =>
+  new CallError(0, 'unreachable', 'The server cannot be reached. Check your connection, then try again.');
 
 export function connectTo(serverUrl: string, token?: string): Call {
   return async (spec, { params, query, body } = {}) => {
     const response = await axios
       .request({
         baseURL: serverUrl,
-        url: spec.path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent((params as Record<string, string>)[name] ?? '')),
+        url: spec.path.replace(/:(\w+)/g, (_, name: string) =>
+          encodeURIComponent((params as Record<string, string>)[name] ?? ''),
+        ),
         method: spec.method,
         params: query,
         data: body,
@@ -34,7 +41,9 @@ export function connectTo(serverUrl: string, token?: string): Call {
       })
       .catch((error: unknown) => {
         const problem = isAxiosError<Partial<Problem>>(error) ? error.response?.data : undefined;
-        throw problem?.code && problem.status ? new CallError(problem.status, problem.code, problem.detail ?? '') : unreachable();
+        throw problem?.code && problem.status
+          ? new CallError(problem.status, problem.code, problem.detail ?? '')
+          : unreachable();
       });
     // A Wi-Fi sign-in page answers 200 too.
     if (spec.response && typeof response.data !== 'object') throw unreachable();

@@ -1,0 +1,55 @@
+import { isStart } from '@fieldops/domain/changes/change';
+import { SETTLEMENT_WORDS } from '@fieldops/domain/stock/cases';
+import type { ReactElement } from 'react';
+import { Button } from '@/components/button';
+import { Across, Card, Pill, Row } from '@/components/card';
+import { Screen } from '@/components/screen';
+import { Empty } from '@/components/states';
+import { Words } from '@/components/words';
+import type { RouteProps } from '@/constants/routes';
+import { shortTime } from '@/services/times';
+import { currentPhone, usePhone } from '@/stores/session';
+
+const STATES = {
+  waiting: { label: 'Waiting to send', tone: 'warning' },
+  sent: { label: 'Recorded', tone: 'good' },
+  parked: { label: 'Stuck, with later changes on its task or bins', tone: 'error' },
+  refused: { label: 'Refused', tone: 'error' },
+} as const;
+
+export function ChangesScreen({ navigation }: RouteProps<'Changes'>): ReactElement {
+  const { entries, work } = usePhone();
+  const shown = entries.filter(({ change, state }) => state === 'parked' || !isStart(change));
+  return (
+    <Screen title="Your changes" onBack={navigation.goBack}>
+      {shown.length === 0 && <Empty icon="cloud-done-outline" title="Everything is recorded" />}
+      {shown.map(({ change, summary, state, cause }) => {
+        const kept = work?.cases.find(({ id }) => id === change.id);
+        const settlement = kept?.settlement;
+        return (
+          <Card key={change.id}>
+            <Row title={summary} detail={cause}>
+              <Across wrap>
+                <Pill {...STATES[state]} />
+                <Pill icon="time-outline" label={shortTime(change.at)} />
+              </Across>
+            </Row>
+            {kept && (
+              <Words kind="small">
+                {settlement
+                  ? [SETTLEMENT_WORDS[settlement.action], settlement.note].filter(Boolean).join(': ')
+                  : 'Your supervisor has it to settle.'}
+              </Words>
+            )}
+            {state === 'parked' && (
+              <Button kind="plain" label="Try again" onPress={() => currentPhone().retryParked()} />
+            )}
+            {state === 'refused' && (!kept || settlement) && (
+              <Button kind="plain" label="Clear" onPress={() => currentPhone().clearRefused(change.id)} />
+            )}
+          </Card>
+        );
+      })}
+    </Screen>
+  );
+}

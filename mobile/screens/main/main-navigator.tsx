@@ -1,0 +1,77 @@
+import { isSupervisor } from '@fieldops/domain/people';
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ComponentType, ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '@/components/icon';
+import type { IconName } from '@/constants/icons';
+import type { Routes } from '@/constants/routes';
+import { FONTS } from '@/constants/theme';
+import { useColors } from '@/hooks/use-colors';
+import { usePhone } from '@/stores/session';
+import { CatalogScreen } from './catalog/catalog-screen';
+import { DashboardScreen } from './dashboard/dashboard-screen';
+import { TaskDetailScreen } from './dashboard/task-detail-screen';
+import { TaskFormScreen } from './dashboard/task-form-screen';
+import { ChangesScreen } from './home/changes-screen';
+import { MyTasksScreen } from './home/my-tasks-screen';
+import { PoolScreen } from './home/pool-screen';
+import { WorkScreen } from './move/work-screen';
+import { PeopleScreen } from './people/people-screen';
+import { ProfileScreen } from './profile/profile-screen';
+
+const Stack = createNativeStackNavigator<Routes>();
+const Tab = createBottomTabNavigator();
+
+function Tabs(): ReactElement {
+  const me = usePhone((state) => state.work?.me);
+  const [colors, insets] = [useColors(), useSafeAreaInsets()];
+  const office = me !== undefined && isSupervisor(me);
+  const works = !office || me.skills.length > 0;
+  const tabs: [string, IconName, ComponentType, boolean][] = [
+    ['Dashboard', 'speedometer-outline', DashboardScreen, office],
+    ['My Tasks', 'list', MyTasksScreen, works],
+    ['Open Pool', 'albums-outline', PoolScreen, works],
+    ['Catalog', 'library-outline', CatalogScreen, me?.role === 'admin'],
+    ['People', 'people-outline', PeopleScreen, me?.role === 'admin'],
+    ['Profile', 'person-outline', ProfileScreen, true],
+  ];
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: colors.accent,
+        tabBarInactiveTintColor: colors.muted,
+        tabBarLabelStyle: { fontFamily: FONTS.medium, fontSize: 12, marginHorizontal: -5 },
+        tabBarStyle: { backgroundColor: colors.card, borderColor: colors.border, height: 60 + insets.bottom },
+      }}
+    >
+      {tabs
+        .filter(([, , , shown]) => shown)
+        .map(([name, icon, component]) => (
+          <Tab.Screen
+            key={name}
+            name={name}
+            component={component}
+            options={{
+              tabBarIcon: ({ focused }) => <Icon name={icon} size={24} tone={focused ? 'accent' : 'muted'} />,
+            }}
+          />
+        ))}
+    </Tab.Navigator>
+  );
+}
+
+export function MainNavigator(): ReactElement {
+  // A new role has other tabs, and opens on the first of them.
+  const role = usePhone((state) => state.work?.me.role);
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Tabs" navigationKey={role ?? 'loading'} component={Tabs} />
+      <Stack.Screen name="Work" component={WorkScreen} />
+      <Stack.Screen name="Changes" component={ChangesScreen} />
+      <Stack.Screen name="TaskForm" component={TaskFormScreen} />
+      <Stack.Screen name="TaskDetail" component={TaskDetailScreen} />
+    </Stack.Navigator>
+  );
+}

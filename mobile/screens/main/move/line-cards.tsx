@@ -1,0 +1,165 @@
+import { boundFor, type LineDraft } from '@fieldops/domain/flows/line-flow';
+import { type Floor, suggestBins } from '@fieldops/domain/stock/floor';
+import { binCode } from '@fieldops/domain/stock/transfers';
+import { remainingQty, type TaskLine } from '@fieldops/domain/tasks/task';
+import { goods } from '@fieldops/domain/words';
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { IconButton } from '@/components/button';
+import { Across, Card, Pill, Row } from '@/components/card';
+import { Icon, IconTile } from '@/components/icon';
+import { Words } from '@/components/words';
+import { useColors } from '@/hooks/use-colors';
+import { usePhone } from '@/stores/session';
+import type { Posted } from './use-line-flow';
+
+const CENTRED = { alignItems: 'center', paddingVertical: 24, borderRadius: 20 } as const;
+
+export function LockedCard({ line }: { line: TaskLine }): ReactElement {
+  const backgroundColor = useColors().label;
+  return (
+    <Card style={CENTRED}>
+      <IconTile name="lock-closed" tone="text" size={56} />
+      <Words kind="label">Go to</Words>
+      <View style={{ backgroundColor, borderRadius: 14, paddingHorizontal: 20, paddingVertical: 8 }}>
+        <Words kind="figure" tone="onLabel" centred>
+          {line.fromCode}
+        </Words>
+      </View>
+      <Words kind="small" centred>
+        Then {goods(remainingQty(line), line.itemName ?? '')}
+      </Words>
+    </Card>
+  );
+}
+
+interface End {
+  code: string;
+  note: string;
+}
+
+function RouteCard({ from, to }: { from?: End; to?: End }): ReactElement {
+  const side = (label: string, end: End, last: boolean): ReactElement => (
+    <View style={{ flex: 1, alignItems: last && from ? 'flex-end' : 'flex-start' }}>
+      <Words kind="label">{label}</Words>
+      <Words kind="title" tone={last ? 'accent' : 'text'}>
+        {end.code}
+      </Words>
+      <Words kind="small">{end.note}</Words>
+    </View>
+  );
+  return (
+    <Card>
+      <Across>
+        {from && side('From', from, false)}
+        {from && to && <Icon name="arrow-forward" />}
+        {to && side('To', to, true)}
+      </Across>
+    </Card>
+  );
+}
+
+function endOf(
+  floor: Floor,
+  binId: string | null | undefined,
+  itemId: string,
+  note: (onHand: number) => string,
+): End | undefined {
+  return binId ? { code: binCode(floor, binId) ?? '', note: note(floor.onHand(binId, itemId)) } : undefined;
+}
+
+interface OpenLineProps {
+  line: TaskLine;
+  draft: LineDraft;
+  floor: Floor;
+  picking: boolean;
+  onQuantity(qty: number): void;
+  onKeypad(): void;
+}
+
+export function OpenLine({ line, draft, floor, picking, onQuantity, onKeypad }: OpenLineProps): ReactElement {
+  const { itemId, qty } = draft;
+  const units = qty || remainingQty(line);
+  const change =
+    (delta: number) =>
+    (onHand: number): string =>
+      `${onHand} → ${Math.max(0, onHand + delta)}`;
+  const toId = draft.toLocationId ?? boundFor(draft, line);
+  const suggested =
+    toId || picking
+      ? []
+      : suggestBins(floor, {
+          itemId,
+          units,
+          nearId: line.fromLocationId,
+          exceptIds: [line.fromLocationId, line.toLocationId],
+        });
+  const anyBin = picking ? undefined : { code: 'Any bin', note: suggested.map(({ code }) => code).join(', ') };
+  return (
+    <>
+      <RouteCard
+        from={endOf(floor, line.fromLocationId, itemId, change(-units))}
+        to={endOf(floor, toId, itemId, change(units)) ?? anyBin}
+      />
+      <Card>
+        <Row
+          icon="cube-outline"
+          title={line.itemName ?? ''}
+          detail={line.sku ?? ''}
+          end={qty > 0 ? <Icon name="checkmark-circle" tone="good" size={24} /> : undefined}
+        />
+        <Across>
+          {qty > 0 && (
+            <IconButton icon="remove" label="One less" surface="border" onPress={() => onQuantity(qty - 1)} />
+          )}
+          <Pressable
+            role="button"
+            aria-label={`Quantity ${units}`}
+            disabled={qty === 0}
+            onPress={onKeypad}
+            style={{ flex: 1 }}
+          >
+            <Words kind="figure" centred>
+              {units}
+            </Words>
+            <Words kind="small" centred>
+              {floor.item(itemId)?.unit} · {remainingQty(line)} to do
+            </Words>
+          </Pressable>
+          {qty > 0 && <IconButton icon="add" label="One more" surface="border" onPress={() => onQuantity(qty + 1)} />}
+        </Across>
+        {draft.shortReason && <Pill tone="warning" label={`Ends short: ${draft.shortReason}`} />}
+      </Card>
+    </>
+  );
+}
+
+export function PostedCard({ posted, floor }: { posted: Posted; floor?: Floor }): ReactElement {
+  const entry = usePhone((state) => state.entries.find(({ change }) => change.id === posted.changeId));
+  const { itemId = '', fromLocationId, toLocationId, qty = 0 } = posted.intent.kind === 'line' ? posted.intent : {};
+  const now = (onHand: number): string => `now ${onHand}`;
+  if (entry?.state === 'refused')
+    return (
+      <Card>
+        <Row icon="close-circle" tone="error" title="Refused by the server" detail={entry.cause} />
+      </Card>
+    );
+  const waiting = entry !== undefined && entry.state !== 'sent';
+  return (
+    <>
+      <Card>
+        <Row icon="checkmark-circle" tone="good" title={posted.title}>
+          <Across wrap>
+            <Pill
+              tone={waiting ? 'warning' : 'good'}
+              label={waiting ? 'Saved on this phone · waiting to send' : 'Recorded'}
+            />
+          </Across>
+        </Row>
+      </Card>
+      {floor && qty > 0 && (
+        <RouteCard from={endOf(floor, fromLocationId, itemId, now)} to={endOf(floor, toLocationId, itemId, now)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,167 @@
+import { type LineEvent, lineOf, mostFor, promptFor } from '@fieldops/domain/flows/line-flow';
+import { mayType } from '@fieldops/domain/flows/verdict';
+import { MISSES_BEFORE_TYPING } from '@fieldops/domain/limits';
+import { refusal } from '@fieldops/domain/refusals';
+import { isHeld } from '@fieldops/domain/tasks/states';
+import { pendingLines, remainingQty, STATUS_WORDS, TASK_TYPES } from '@fieldops/domain/tasks/task';
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/button';
+import { Across } from '@/components/card';
+import { PutBackNotices } from '@/components/put-back-notices';
+import { HardwareScanner } from '@/components/scanner/hardware-scanner';
+import { NextStep } from '@/components/scanner/next-step';
+import { Viewfinder } from '@/components/scanner/viewfinder';
+import { Screen } from '@/components/screen';
+import { Empty, Trouble } from '@/components/states';
+import type { RouteProps } from '@/constants/routes';
+import { useColors } from '@/hooks/use-colors';
+import { usePhone } from '@/stores/session';
+import { LockedCard, OpenLine, PostedCard } from './line-cards';
+import { KeypadSheet, ShortSheet, TypeCodeSheet } from './line-sheets';
+import { SampleLabels } from './sample-labels';
+import { type LineFlow, useLineFlow } from './use-line-flow';
+
+function Finished({ flow, taskId, onBack }: { flow: LineFlow; taskId: string; onBack(): void }): ReactElement {
+  const release = usePhone((state) => state.work?.releases.find((each) => each.taskId === taskId));
+  const task = flow.facts?.task;
+  const completable = task && isHeld(task.status) && pendingLines(task).length === 0;
+  const footer = completable ? (
+    <Button label="Complete" onPress={flow.complete} />
+  ) : (
+    <Button label="Back to My Tasks" onPress={onBack} />
+  );
+  return (
+    <Screen
+      title={task ? TASK_TYPES[task.type].name : 'Task'}
+      subtitle={task && `${task.linesFinished} of ${task.lineCount} done`}
+      onBack={onBack}
+      footer={footer}
+    >
+      <PutBackNotices />
+      {flow.posted && <PostedCard posted={flow.posted} floor={flow.facts?.stock} />}
+      {flow.verdict?.tone === 'wrong' && <Trouble error={{ message: flow.verdict.detail }} />}
+      {!task && (
+        <Empty
+          icon="alert-circle-outline"
+          title="This task is no longer yours"
+          detail={release && refusal(release.cause).message}
+        />
+      )}
+      {task && !isHeld(task.status) && (
+        <Empty icon="checkmark-done" title={STATUS_WORDS[task.status]} detail={task.title} />
+      )}
+    </Screen>
+  );
+}
+
+/** A move, putaway or pick, one line at a time. */
+export function WorkScreen({ route, navigation }: RouteProps<'Work'>): ReactElement {
+  const flow = useLineFlow(route.params.taskId);
+  const [sheet, setSheet] = useState<'type' | 'quantity' | 'short' | 'full'>();
+  const [noCamera, setNoCamera] = useState(false);
+  const [colors, focused] = [useColors(), useIsFocused()];
+  const { facts, draft, verdict, posted } = flow;
+  const line = facts && draft && lineOf(draft, facts.task);
+  if (!facts || !draft || !line)
+    return <Finished flow={flow} taskId={route.params.taskId} onBack={navigation.goBack} />;
+
+  const { task, stock } = facts;
+  const close = (): void => setSheet(undefined);
+  const send = (event: LineEvent): void => {
+    close();
+    flow.send(event);
+  };
+  const scan = (code: string, typed?: boolean): void => {
+    close();
+    flow.scan(code, typed);
+  };
+  const typing = noCamera || mayType(draft);
+  const cannotScan = (): void => {
+    if (!typing) flow.send({ type: 'cannot-scan' });
+    if (typing || draft.misses + 1 >= MISSES_BEFORE_TYPING) setSheet('type');
+  };
+  const footer = (
+    <>
+      <NextStep prompt={promptFor(draft, line)} verdict={verdict} />
+      {draft.stage === 'confirm' && <Button label="Confirm" onPress={() => send({ type: 'confirm' })} />}
+      <Across>
+        {draft.stage !== 'confirm' && (
+          <Button grow kind="plain" label={typing ? 'Type the code' : "Can't scan"} onPress={cannotScan} />
+        )}
+        {draft.qty < remainingQty(line) && <Button grow kind="plain" label="Short" onPress={() => setSheet('short')} />}
+        {draft.stage === 'destination' && (
+          <Button grow kind="plain" label="Bin is full" onPress={() => setSheet('full')} />
+        )}
+      </Across>
+    </>
+  );
+  return (
+    <Screen
+      title={TASK_TYPES[task.type].name}
+      subtitle={`Line ${task.linesFinished + 1} of ${task.lineCount}`}
+      onBack={navigation.goBack}
+      footer={footer}
+    >
+      <View style={{ height: 3, backgroundColor: colors.border }}>
+        <View
+          style={{
+            height: 3,
+            backgroundColor: colors.fill,
+            width: `${(100 * (task.linesFinished + (draft.qty > 0 ? 0.6 : 0.1))) / task.lineCount}%`,
+          }}
+        />
+      </View>
+      {focused && (
+        <Viewfinder
+          tone={verdict?.tone}
+          wants={(code) => !sheet && flow.wants(code)}
+          take={(code) => sheet || scan(code)}
+          onDenied={setNoCamera}
+        />
+      )}
+      {focused && sheet !== 'type' && <HardwareScanner onCode={scan} />}
+      {posted && <PostedCard posted={posted} />}
+      {draft.stage === 'source' ? (
+        <LockedCard line={line} />
+      ) : (
+        <OpenLine
+          line={line}
+          draft={draft}
+          floor={stock}
+          picking={task.type === 'pick'}
+          onQuantity={(qty) => send({ type: 'quantity', qty })}
+          onKeypad={() => setSheet('quantity')}
+        />
+      )}
+      <SampleLabels line={line} draft={draft} floor={stock} onCode={scan} />
+      {sheet === 'type' && <TypeCodeSheet onCode={(code) => scan(code, true)} onClose={close} />}
+      {sheet === 'quantity' && (
+        <KeypadSheet
+          title="Quantity"
+          least={1}
+          most={mostFor(line, facts)}
+          onNumber={(qty) => send({ type: 'quantity', qty })}
+          onClose={close}
+        />
+      )}
+      {sheet === 'full' && (
+        <KeypadSheet
+          title="How many still fit?"
+          least={0}
+          most={draft.qty - 1}
+          onNumber={(fits) => send({ type: 'bin-full', fits })}
+          onClose={close}
+        />
+      )}
+      {sheet === 'short' && (
+        <ShortSheet
+          found={draft.qty + draft.overflow}
+          onReason={(reason) => send({ type: 'short', found: draft.qty + draft.overflow, reason })}
+          onClose={close}
+        />
+      )}
+    </Screen>
+  );
+}

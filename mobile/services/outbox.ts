@@ -1,0 +1,88 @@
+import { binIdsOf, type Change, isStart, type Outcome, taskIdOf } from '@fieldops/domain/changes/change';
+import { MAX_BATCH_CHANGES, MAX_BODY_BYTES } from '@fieldops/domain/limits';
+import { type ListedShelf, readAll } from './storage-ports';
+
+export interface Entry {
+  order: number;
+  change: Change;
+  siteId: string;
+  summary: string;
+  /** `sent` was applied, but no pull has shown its effect yet. */
+  state: 'waiting' | 'sent' | 'parked' | 'refused';
+  cause?: string;
+}
+
+function subjectsOf({ change }: Entry): string[] {
+  return [...binIdsOf(change), taskIdOf(change) ?? change.id];
+}
+
+/** One person's changes that the server has not yet shown as done. One record each, in order. */
+export class Outbox {
+  entries: Entry[] = [];
+  private nextOrder = 1;
+  private readonly unsaved = new Map<string, Entry | null>();
+
+  constructor(
+    private readonly prefix: string,
+    private readonly records: ListedShelf,
+  ) {}
+
+  async load(): Promise<void> {
+    this.entries = (await readAll<Entry>(this.records, this.prefix)).sort((a, b) => a.order - b.order);
+    this.nextOrder = (this.entries.at(-1)?.order ?? 0) + 1;
+  }
+
+  /** Resolves once the change is on disk, and not before is it shown or sent. */
+  async add(given: Pick<Entry, 'change' | 'siteId' | 'summary'>): Promise<void> {
+    const entry: Entry = { ...given, order: this.nextOrder++, state: 'waiting' };
+    await this.records.write(this.prefix + entry.change.id, JSON.stringify(entry));
+    this.entries = [...this.entries, entry].sort((a, b) => a.order - b.order);
+  }
+
+  /** Takes effect at once in memory, and on disk with the next `save`. Null removes an entry. */
+  revise(next: (entry: Entry) => Entry | null): void {
+    this.entries = this.entries.flatMap((entry) => {
+      const revised = next(entry);
+      if (revised !== entry) this.unsaved.set(entry.change.id, revised);
+      return revised ?? [];
+    });
+  }
+
+  async save(): Promise<void> {
+    for (const [id, entry] of this.unsaved) {
+      await (entry
+        ? this.records.write(this.prefix + id, JSON.stringify(entry))
+        : this.records.remove(this.prefix + id));
+      if (this.unsaved.get(id) === entry) this.unsaved.delete(id);
+    }
+  }
+
+  /** An applied change stays until the pull that carries its effect. */
+  settle(outcomes: readonly Outcome[], source: 'push' | 'pull'): void {
+    const byId = new Map(outcomes.map((outcome) => [outcome.id, outcome]));
+    this.revise((entry) => {
+      const outcome = byId.get(entry.change.id);
+      if (!outcome) return entry;
+      if (outcome.outcome === 'applied') return source === 'pull' ? null : { ...entry, state: 'sent' };
+      return isStart(entry.change) ? null : { ...entry, state: 'refused', cause: outcome.detail };
+    });
+  }
+
+  /** What to send next: in order, but for parked changes and later ones on the same task or bins. */
+  nextBatch(most: number = MAX_BATCH_CHANGES): Entry[] {
+    const held = new Set<string>();
+    const batch: Entry[] = [];
+    let characters = 0;
+    for (const entry of this.entries) {
+      if (entry.state === 'sent' || entry.state === 'refused') continue;
+      if (entry.state === 'parked' || subjectsOf(entry).some((subject) => held.has(subject))) {
+        for (const subject of subjectsOf(entry)) held.add(subject);
+        continue;
+      }
+      characters += JSON.stringify(entry.change).length;
+      if (batch.length === most || (batch.length > 0 && characters > MAX_BODY_BYTES / 4)) break;
+      batch.push(entry);
+    }
+    return batch;
+  }
+}

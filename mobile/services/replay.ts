@@ -1,0 +1,41 @@
+import type { Work } from '@fieldops/domain/api/sync';
+import { taskIdOf } from '@fieldops/domain/changes/change';
+import { planChange } from '@fieldops/domain/changes/plan';
+import type { FloorFacts } from '@fieldops/domain/flows/free-move-flow';
+import { orRefusal, Refusal } from '@fieldops/domain/refusals';
+import type { Claim } from '@fieldops/domain/stock/floor';
+import { claimedQty } from '@fieldops/domain/tasks/states';
+import type { Task } from '@fieldops/domain/tasks/task';
+import type { Entry } from './outbox';
+import type { SiteCopy } from './site-copy';
+
+export interface Present {
+  tasks: Task[];
+  /** Undefined for a site that the phone has no copy of. */
+  factsFor(siteId: string, taskId?: string): FloorFacts | undefined;
+}
+
+/** What the screens show: the server's last word with the waiting changes run on top, by the server's own rules. */
+export function replay(work: Work | undefined, copy: SiteCopy, entries: readonly Entry[]): Present {
+  const tasks = new Map(work?.tasks.map((task) => [task.id, task]));
+  const stillClaimed = (claim: Claim): number => {
+    const task = tasks.get(claim.taskId);
+    const line = task?.lines.find(({ id }) => id === claim.lineId);
+    return task && line ? claimedQty(task, line) : claim.qty;
+  };
+  const floors = new Map(work?.sites.map((site) => [site.id, { site, stock: copy.overlay(site.id, stillClaimed) }]));
+  const factsFor: Present['factsFor'] = (siteId, taskId) => {
+    const { site, stock } = floors.get(siteId) ?? {};
+    return work && site && stock
+      ? { actor: work.me, site, stock, at: Date.now(), task: tasks.get(taskId ?? '') }
+      : undefined;
+  };
+  for (const { change, siteId, state } of entries) {
+    const facts = state === 'refused' ? undefined : factsFor(siteId, taskIdOf(change));
+    const plan = facts && orRefusal(() => planChange(change, facts));
+    if (!plan || plan instanceof Refusal) continue;
+    floors.get(siteId)?.stock?.add(plan.transfers);
+    if (plan.task) tasks.set(plan.task.id, plan.task);
+  }
+  return { tasks: [...tasks.values()], factsFor };
+}

@@ -1,0 +1,19 @@
+export interface Shelf {
+  read(key: string): Promise<string | null>;
+  write(key: string, text: string): Promise<void>;
+  remove(key: string): Promise<void>;
+}
+
+export interface ListedShelf extends Shelf {
+  keys(): Promise<readonly string[]>;
+}
+
+export async function readJson<Value>(shelf: Shelf, key: string): Promise<Value | undefined> {
+  const text = await shelf.read(key);
+  return text === null ? undefined : JSON.parse(text);
+}
+
+export async function readAll<Value>(shelf: ListedShelf, prefix: string): Promise<Value[]> {
+  const keys = (await shelf.keys()).filter((key) => key.startsWith(prefix));
+  return (await Promise.all(keys.map((key) => readJson<Value>(shelf, key)))).filter((value) => value !== undefined);
+}
