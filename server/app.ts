@@ -7,7 +7,7 @@ import { changeSchema } from '@fieldops/domain/changes/change';
 import { describeIssues } from '@fieldops/domain/fields';
 import { MAX_BODY_BYTES } from '@fieldops/domain/limits';
 import { refusal } from '@fieldops/domain/refusals';
-import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
+import Fastify, { type FastifyInstance, type FastifyServerOptions, LogController } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import * as z from 'zod';
 import { version } from '../package.json';
@@ -51,10 +51,18 @@ const SECURITY_POLICY = {
   },
 };
 
+/** The zod transform takes bare schemas only, so a refusal's content type is named after it has run. */
+const describeRoute: typeof jsonSchemaTransform = (route) => {
+  const described = jsonSchemaTransform(route);
+  const response = described.schema?.response as Record<string, unknown> | undefined;
+  if (response) response.default = { content: { 'application/problem+json': { schema: response.default } } };
+  return described;
+};
+
 async function publishOpenApi(app: FastifyInstance): Promise<void> {
   const Change = z.toJSONSchema(changeSchema, { io: 'input', target: 'openapi-3.0' }) as object;
   await app.register(swagger, {
-    transform: jsonSchemaTransform,
+    transform: describeRoute,
     openapi: {
       info: { title: 'Field Ops', version },
       components: { schemas: { Change }, securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
@@ -67,7 +75,7 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
   const { store, demo = false } = options;
   const app = Fastify({
     logger: options.logger ?? false,
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: 120_000,
     trustProxy: options.trustProxy ?? false,

@@ -12,13 +12,11 @@ const MOST_FOUND = 10;
 
 const upsertAddresses = inserter('addresses', (insert) =>
   insert.onConflict((conflict) =>
-    conflict
-      .column('searchKey')
-      .doUpdateSet((eb) => ({
-        address: eb.ref('excluded.address'),
-        lat: eb.ref('excluded.lat'),
-        lng: eb.ref('excluded.lng'),
-      })),
+    conflict.column('searchKey').doUpdateSet((eb) => ({
+      address: eb.ref('excluded.address'),
+      lat: eb.ref('excluded.lat'),
+      lng: eb.ref('excluded.lng'),
+    })),
   ),
 );
 

@@ -42,8 +42,7 @@ async function admit(store: Store, spec: Endpoint, request: FastifyRequest): Pro
 }
 
 function schemaOf(spec: Endpoint): object {
-  const file = z.string().meta({ format: 'binary' });
-  const answer = spec.download ? { content: { [spec.download]: { schema: file } } } : spec.response;
+  const answer = spec.download ? z.string().meta({ format: 'binary' }) : spec.response;
   return {
     summary: spec.summary,
     description: { supervisor: "For the site's supervisors.", admin: 'For admins.' }[spec.access as string],
@@ -51,9 +50,10 @@ function schemaOf(spec: Endpoint): object {
     ...(spec.params && { params: spec.params }),
     ...(spec.query && { querystring: spec.query }),
     ...(spec.body && { body: spec.body }),
+    ...(spec.download && { produces: [spec.download] }),
     response: {
       ...(answer ? { 200: answer } : { 204: z.null() }),
-      default: { content: { 'application/problem+json': { schema: problemSchema } } },
+      default: problemSchema,
     },
   };
 }

@@ -1,0 +1,62 @@
+import { stockApi } from '@fieldops/domain/api/stock';
+import { tasksApi } from '@fieldops/domain/api/tasks';
+import { expect, test } from 'vitest';
+import { describeApi } from '../testing/server';
+import { fates, push, times, Warehouse } from '../testing/warehouse';
+
+describeApi('counts', (server) => {
+  test('6 on record, 5 counted, 4 move out, approve: 1, and the supervisor sees why', async () => {
+    const w = await Warehouse.open(server, 6);
+    const id = await w.countA(5, 5);
+    await push(w.worker, w.move(4));
+    expect((await w.supervisor.call(stockApi.attention, w.query)).counts).toMatchObject([
+      { id, systemQty: 6, countedQty: 5, variance: -1, movedSince: -4, currentQty: 2 },
+    ]);
+    await Promise.all(times(3, () => w.supervisor.call(stockApi.approveCount, { id })));
+    expect(await w.levels()).toEqual([1, 4, 0]);
+  });
+
+  test.each([4, 7])('%i taken offline before an approved count are not taken twice', async (taken) => {
+    const w = await Warehouse.open(server);
+    const offline = w.move(taken, w.a, w.b, 20);
+    await w.supervisor.call(stockApi.approveCount, { id: await w.countA(10 - taken, 10) });
+    expect(await fates(w.worker, offline)).toEqual(['applied']);
+    expect(await w.levels()).toEqual([10 - taken, taken, 0]);
+  });
+
+  test("a late move explains a pending count's variance", async () => {
+    const w = await Warehouse.open(server);
+    const id = await w.countA(6, 10);
+    await push(w.worker, w.move(4, w.a, w.b, 20));
+    expect(await w.supervisor.call(stockApi.approveCount, { id })).toMatchObject({ systemQty: 6, variance: 0 });
+    expect(await w.levels()).toEqual([6, 4, 0]);
+  });
+
+  test('a refusal recorded after an approved count is offset too', async () => {
+    const w = await Warehouse.open(server);
+    const task = await w.assigned();
+    await w.supervisor.call(tasksApi.cancel, { id: task.id });
+    const change = { ...w.line(task, 4), at: w.move(4, w.a, w.b, 20).at };
+    await push(w.worker, change);
+    await w.supervisor.call(stockApi.approveCount, { id: await w.countA(6, 10) });
+    await w.supervisor.call(stockApi.settle, { id: change.id, body: { action: 'record' } });
+    expect(await w.levels()).toEqual([6, 4, 0]);
+  });
+
+  test('an approval that would go below zero asks for a recount', async () => {
+    const w = await Warehouse.open(server);
+    const id = await w.countA(3, 5);
+    await push(w.worker, w.move(8));
+    expect((await w.supervisor.refused(stockApi.approveCount, { id })).code).toBe('recount_needed');
+    expect((await w.supervisor.call(stockApi.recount, { id })).state).toBe('recount');
+    expect(await w.levels()).toEqual([2, 8, 0]);
+  });
+
+  test('a newer count replaces an older one', async () => {
+    const w = await Warehouse.open(server);
+    const [older, newer] = [await w.countA(7, 10), await w.countA(8, 5)];
+    expect((await w.supervisor.refused(stockApi.approveCount, { id: older })).code).toBe('already_settled');
+    await w.supervisor.call(stockApi.approveCount, { id: newer });
+    expect(await w.levels()).toEqual([8, 0, 0]);
+  });
+});
