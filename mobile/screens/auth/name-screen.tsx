@@ -34,7 +34,7 @@ export function NameScreen(): ReactElement {
         {...form.field('displayName')}
       />
       <Words kind="label">Role to ask for</Words>
-      <Choices label="Role to ask for" options={ROLE_OPTIONS} chosen={role} onPress={setRole} />
+      <Choices<Role> label="Role to ask for" options={ROLE_OPTIONS} chosen={role} onPress={setRole} />
       <Words kind="small">An admin approves your role and your sites.</Words>
       <Trouble error={update.error} />
       <Button label="Continue" busy={update.isPending} onPress={submit} />

@@ -37,7 +37,7 @@ export function CatalogScreen(): ReactElement {
         />
       }
     >
-      <Choices label="Section" options={SECTIONS} chosen={chosen} onPress={setChosen} />
+      <Choices<Section> label="Section" options={SECTIONS} chosen={chosen} onPress={setChosen} />
       {section !== 'site' && sites.length > 1 && (
         <Choices
           label="Site"
