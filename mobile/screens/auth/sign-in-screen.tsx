@@ -5,6 +5,7 @@ import { Field } from '@/components/field';
 import { Trouble } from '@/components/states';
 import { useServerAction } from '@/hooks/use-server';
 import { useTextForm } from '@/hooks/use-text-form';
+import { useSession } from '@/stores/session';
 import { AuthPage } from './auth-page';
 import { CodeForm } from './code-form';
 import { DemoAccounts } from './demo-accounts';
@@ -14,6 +15,7 @@ export function SignInScreen(): ReactElement {
   const form = useTextForm({ phone: '' });
   const [phone, setPhone] = useState<string>();
   const request = useServerAction(peopleApi.requestCode);
+  const notice = useSession((state) => state.notice);
 
   const sendCode = (): void => {
     const body = form.check(peopleApi.requestCode.body, form.values);
@@ -26,7 +28,7 @@ export function SignInScreen(): ReactElement {
   return (
     <AuthPage
       title="Sign in"
-      detail="We send a one-time code to your phone"
+      detail={notice ?? 'We send a one-time code to your phone'}
       below={
         <>
           <DemoAccounts />
