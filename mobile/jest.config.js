@@ -5,6 +5,7 @@ module.exports = {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['**/*.test.tsx'],
+    setupFiles: ['<rootDir>/testing/native-modules.ts'],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   })),
 };
