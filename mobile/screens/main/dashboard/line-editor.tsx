@@ -28,6 +28,7 @@ interface LineEditorProps {
 
 export function LineEditor({ siteId, type, index, line, errors, onChange, onRemove }: LineEditorProps): ReactElement {
   const [picking, setPicking] = useState<PickedField>();
+  const hasQty = hasField(type, 'expectedQty');
   const isOptional = (field: PickedField): boolean => LINE_FIELDS[type].optional.includes(field);
 
   function pick(field: PickedField, option: PickerOption | null): void {
@@ -53,7 +54,7 @@ export function LineEditor({ siteId, type, index, line, errors, onChange, onRemo
           <Row
             key={field}
             icon={icon}
-            title={title}
+            title={type === 'reconcile' ? 'Bin to count' : title}
             detail={detail}
             onPress={line.worked ? undefined : () => setPicking(field)}
           >
@@ -65,14 +66,16 @@ export function LineEditor({ siteId, type, index, line, errors, onChange, onRemo
           </Row>
         );
       })}
-      <Field
-        label="Quantity"
-        inputMode="numeric"
-        value={line.qty}
-        error={errors[`lines.${index}.expectedQty`]}
-        onChangeText={(qty) => onChange({ ...line, qty })}
-      />
-      {hasField(type, 'fromLocationId') && line.fromLocationId && (
+      {hasQty && (
+        <Field
+          label="Quantity"
+          inputMode="numeric"
+          value={line.qty}
+          error={errors[`lines.${index}.expectedQty`]}
+          onChangeText={(qty) => onChange({ ...line, qty })}
+        />
+      )}
+      {hasQty && hasField(type, 'fromLocationId') && line.fromLocationId && (
         <SourceStock bin={line.fromLocationId} item={line.itemId} needed={Number(line.qty) - line.doneQty} />
       )}
       {picking && (

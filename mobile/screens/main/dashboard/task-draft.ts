@@ -9,7 +9,7 @@ import {
 import type { PickerOption } from '@/components/search-picker';
 import { DUE_FORMAT, DUE_PRESETS, dueIn, dueText, parseDue } from './due-time';
 
-export const FORM_TYPES: readonly TaskType[] = ['move', 'putaway', 'pick'];
+export const FORM_TYPES: readonly TaskType[] = ['move', 'putaway', 'pick', 'reconcile'];
 
 export type PickedField = 'itemId' | 'fromLocationId' | 'toLocationId';
 
@@ -83,7 +83,7 @@ function lineInput(type: TaskType, line: LineDraft): LineInput {
     itemId: idOf('itemId'),
     fromLocationId: idOf('fromLocationId'),
     toLocationId: idOf('toLocationId'),
-    expectedQty: Number(line.qty),
+    expectedQty: hasField(type, 'expectedQty') ? Number(line.qty) : null,
   };
 }
 
