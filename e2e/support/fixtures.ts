@@ -14,7 +14,7 @@ interface Fixtures {
 }
 
 export const test = base.extend<Fixtures>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+  // Playwright reads what a fixture needs from its pattern, so even an empty one must be there.
   server: async ({}, provide) => {
     const server = await startServer();
     await provide(server);

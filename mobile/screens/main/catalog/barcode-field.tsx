@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { Field } from '@/components/field';
 import { ScanButton } from '@/components/scanner/scan-button';
 
@@ -12,11 +11,9 @@ interface BarcodeFieldProps {
 
 export function BarcodeField(field: BarcodeFieldProps): ReactElement {
   return (
-    <View style={{ flexDirection: 'row', alignItems: 'flex-end', gap: 8 }}>
-      <View style={{ flex: 1 }}>
-        <Field label="Barcode" autoCapitalize="none" {...field} />
-      </View>
+    <>
+      <Field label="Barcode" autoCapitalize="none" {...field} />
       <ScanButton onCode={field.onChangeText} />
-    </View>
+    </>
   );
 }
