@@ -21,6 +21,7 @@ import { demoRoutes } from './demo/routes';
 import { sendProblem } from './http/problems';
 import { createRouter } from './http/router';
 import { serveWebApp } from './http/web-app';
+import { labelRoutes } from './labels/routes';
 import { liveSocket } from './live/socket';
 import { peopleRoutes } from './people/routes';
 import { stockRoutes } from './stock/routes';
@@ -118,6 +119,7 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
   for (const routes of [
     peopleRoutes,
     catalogRoutes,
+    labelRoutes,
     stockRoutes,
     taskRoutes,
     changeRoutes,

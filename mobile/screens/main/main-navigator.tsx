@@ -2,6 +2,7 @@ import { isSupervisor } from '@fieldops/domain/people';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/icon';
 import type { IconName } from '@/constants/icons';
@@ -10,15 +11,21 @@ import { FONTS } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 import { usePhone } from '@/stores/session';
 import { CatalogScreen } from './catalog/catalog-screen';
+import { CountScreen } from './count/count-screen';
 import { DashboardScreen } from './dashboard/dashboard-screen';
 import { TaskDetailScreen } from './dashboard/task-detail-screen';
 import { TaskFormScreen } from './dashboard/task-form-screen';
 import { ChangesScreen } from './home/changes-screen';
 import { MyTasksScreen } from './home/my-tasks-screen';
 import { PoolScreen } from './home/pool-screen';
+import { LookupScreen } from './lookup/lookup-screen';
 import { WorkScreen } from './move/work-screen';
 import { PeopleScreen } from './people/people-screen';
 import { ProfileScreen } from './profile/profile-screen';
+import { StockScreen } from './stock/stock-screen';
+
+// The longest label, Dashboard, needs about this much room.
+const LABELLED_TAB_WIDTH = 60;
 
 const Stack = createNativeStackNavigator<Routes>();
 const Tab = createBottomTabNavigator();
@@ -30,34 +37,37 @@ function Tabs(): ReactElement {
   const works = !office || me.skills.length > 0;
   const tabs: [string, IconName, ComponentType, boolean][] = [
     ['Dashboard', 'speedometer-outline', DashboardScreen, office],
+    ['Stock', 'cube-outline', StockScreen, office],
     ['My Tasks', 'list', MyTasksScreen, works],
     ['Open Pool', 'albums-outline', PoolScreen, works],
     ['Catalog', 'library-outline', CatalogScreen, me?.role === 'admin'],
     ['People', 'people-outline', PeopleScreen, me?.role === 'admin'],
     ['Profile', 'person-outline', ProfileScreen, true],
   ];
+  const shownTabs = tabs.filter(([, , , shown]) => shown);
+  const labelsFit = useWindowDimensions().width >= shownTabs.length * LABELLED_TAB_WIDTH;
   return (
     <Tab.Navigator
       screenOptions={{
         headerShown: false,
+        tabBarShowLabel: labelsFit,
         tabBarActiveTintColor: colors.accent,
         tabBarInactiveTintColor: colors.muted,
         tabBarLabelStyle: { fontFamily: FONTS.medium, fontSize: 12, marginHorizontal: -5 },
         tabBarStyle: { backgroundColor: colors.card, borderColor: colors.border, height: 60 + insets.bottom },
       }}
     >
-      {tabs
-        .filter(([, , , shown]) => shown)
-        .map(([name, icon, component]) => (
-          <Tab.Screen
-            key={name}
-            name={name}
-            component={component}
-            options={{
-              tabBarIcon: ({ focused }) => <Icon name={icon} size={24} tone={focused ? 'accent' : 'muted'} />,
-            }}
-          />
-        ))}
+      {shownTabs.map(([name, icon, component]) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{
+            tabBarAccessibilityLabel: name,
+            tabBarIcon: ({ focused }) => <Icon name={icon} size={24} tone={focused ? 'accent' : 'muted'} />,
+          }}
+        />
+      ))}
     </Tab.Navigator>
   );
 }
@@ -69,6 +79,8 @@ export function MainNavigator(): ReactElement {
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" navigationKey={role ?? 'loading'} component={Tabs} />
       <Stack.Screen name="Work" component={WorkScreen} />
+      <Stack.Screen name="Lookup" component={LookupScreen} />
+      <Stack.Screen name="Count" component={CountScreen} />
       <Stack.Screen name="Changes" component={ChangesScreen} />
       <Stack.Screen name="TaskForm" component={TaskFormScreen} />
       <Stack.Screen name="TaskDetail" component={TaskDetailScreen} />

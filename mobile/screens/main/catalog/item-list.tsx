@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { Row } from '@/components/card';
 import { Field } from '@/components/field';
 import { PagedRows } from '@/components/paged-rows';
+import { PrintLabelsButton } from '@/components/print-labels-button';
 import { Empty } from '@/components/states';
 import { useServerList } from '@/hooks/use-server';
 import { ItemSheet } from './item-sheet';
@@ -22,6 +23,7 @@ export function ItemList({ siteId }: { siteId: string | undefined }): ReactEleme
         value={search}
         onChangeText={setSearch}
       />
+      {siteId && <PrintLabelsButton label="Print item labels" siteId={siteId} kind="items" />}
       <PagedRows
         list={list}
         empty={<Empty icon="cube-outline" title={search ? 'No item matches' : 'No items yet — create one'} />}

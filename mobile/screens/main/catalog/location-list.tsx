@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { Row } from '@/components/card';
 import { Field } from '@/components/field';
 import { PagedRows } from '@/components/paged-rows';
+import { PrintLabelsButton } from '@/components/print-labels-button';
 import { Empty } from '@/components/states';
 import { useServerList } from '@/hooks/use-server';
 import { LocationSheet } from './location-sheet';
@@ -28,6 +29,7 @@ export function LocationList({ siteId }: { siteId: string }): ReactElement {
         value={search}
         onChangeText={setSearch}
       />
+      <PrintLabelsButton label="Print bin labels" siteId={siteId} />
       <PagedRows
         list={list}
         empty={<Empty icon="grid-outline" title={search ? 'No location matches' : 'No locations yet — create one'} />}

@@ -1,0 +1,13 @@
+import { labelsApi, PAPERS } from '@fieldops/domain/api/labels';
+import type { Store } from '../db/store';
+import type { Route } from '../http/router';
+import { requireSite } from '../people/users';
+import { selectLabels } from './selection';
+import { labelSheet } from './sheet';
+
+export function labelRoutes(route: Route, store: Store): void {
+  route(labelsApi.sheet, async ({ user, query }) => {
+    requireSite(user, query.siteId);
+    return labelSheet(await selectLabels(store.db, query), PAPERS[query.paper]);
+  });
+}
