@@ -1,4 +1,6 @@
 import { binIdsOf, type Change, isStart, type Outcome, taskIdOf } from '@fieldops/domain/changes/change';
+import type { PastMove } from '@fieldops/domain/changes/facts';
+import { levelChanges } from '@fieldops/domain/stock/transfers';
 import { MAX_BATCH_CHANGES, MAX_BODY_BYTES } from '@fieldops/domain/limits';
 import { type ListedShelf, readAll } from './storage-ports';
 
@@ -10,10 +12,13 @@ export interface Entry {
   /** `sent` was applied, but no pull has shown its effect yet. */
   state: 'waiting' | 'sent' | 'parked' | 'refused';
   cause?: string;
+  /** For an undo: the move that it reverses, which the queue may no longer hold. */
+  undoes?: PastMove & { taskId?: string };
 }
 
-function subjectsOf({ change }: Entry): string[] {
-  return [...binIdsOf(change), taskIdOf(change) ?? change.id];
+function subjectsOf({ change, undoes }: Entry): string[] {
+  const undoneBins = levelChanges(undoes?.transfers ?? []).map(({ locationId }) => locationId);
+  return [...binIdsOf(change), ...undoneBins, undoes?.taskId ?? taskIdOf(change) ?? change.id];
 }
 
 /** One person's changes that the server has not yet shown as done. One record each, in order. */
@@ -33,7 +38,7 @@ export class Outbox {
   }
 
   /** Resolves once the change is on disk, and not before is it shown or sent. */
-  async add(given: Pick<Entry, 'change' | 'siteId' | 'summary'>): Promise<void> {
+  async add(given: Pick<Entry, 'change' | 'siteId' | 'summary' | 'undoes'>): Promise<void> {
     const entry: Entry = { ...given, order: this.nextOrder++, state: 'waiting' };
     await this.records.write(this.prefix + entry.change.id, JSON.stringify(entry));
     this.entries = [...this.entries, entry].sort((a, b) => a.order - b.order);

@@ -30,9 +30,10 @@ export function replay(work: Work | undefined, copy: SiteCopy, entries: readonly
       ? { actor: work.me, site, stock, at: Date.now(), task: tasks.get(taskId ?? '') }
       : undefined;
   };
-  for (const { change, siteId, state } of entries) {
-    const facts = state === 'refused' ? undefined : factsFor(siteId, taskIdOf(change));
-    const plan = facts && orRefusal(() => planChange(change, facts));
+  for (const { change, siteId, state, undoes } of entries) {
+    const facts = state === 'refused' ? undefined : factsFor(siteId, undoes?.taskId ?? taskIdOf(change));
+    const plan =
+      facts && orRefusal(() => planChange(change, { ...facts, at: Date.parse(change.at), pastMove: undoes }));
     if (!plan || plan instanceof Refusal) continue;
     floors.get(siteId)?.stock?.add(plan.transfers);
     if (plan.task) tasks.set(plan.task.id, plan.task);

@@ -65,10 +65,20 @@ export class Phone {
   }
 
   /** Resolves once the change is on disk. */
-  async submit(intent: Intent, siteId: string, id: string = this.ports.newId()): Promise<void> {
+  async submit(
+    intent: Intent,
+    siteId: string,
+    id: string = this.ports.newId(),
+    undoes?: Entry['undoes'],
+  ): Promise<void> {
     const change: Change = changeSchema.parse({ ...intent, id, at: new Date().toISOString() });
     const facts = this.present().factsFor(siteId, taskIdOf(change));
-    await this.outbox.add({ change, siteId, summary: facts ? describeChange(change, facts) : change.kind });
+    await this.outbox.add({
+      change,
+      siteId,
+      summary: facts ? describeChange(change, { ...facts, pastMove: undoes }) : change.kind,
+      undoes,
+    });
     this.show();
     void this.sync();
   }

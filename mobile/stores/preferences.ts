@@ -8,6 +8,7 @@ export interface Preferences {
   theme: 'dark' | 'light' | 'system';
   cameraOn: boolean;
   siteId?: string;
+  seenNews?: string[];
 }
 
 const KEY = 'preferences';

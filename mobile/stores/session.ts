@@ -10,6 +10,7 @@ import { files, records, secrets } from '@/services/storage';
 import { readJson } from '@/services/storage-ports';
 import { loadDrafts } from './drafts';
 import { Phone, type PhoneState } from './phone';
+import { loadRecentMoves } from './recent-moves';
 import { loadPreferences, usePreferences } from './preferences';
 
 /** A token goes only to the server that issued it. */
@@ -63,7 +64,7 @@ async function resume(credentials: Credentials): Promise<void> {
     onPulled: () => void queryClient.invalidateQueries(undefined, { cancelRefetch: false }),
     onSignedOut: endSession,
   });
-  await phone.load();
+  await Promise.all([phone.load(), loadRecentMoves(userId)]);
   await loadDrafts(userId, (id) => usePhone.getState().entries.some(({ change }) => change.id === id));
   const stopWatching = watchServer(serverUrl, token, refreshAll);
   const foreground = AppState.addEventListener('change', (state) => state === 'active' && refreshAll());

@@ -1,5 +1,5 @@
 import { tasksApi } from '@fieldops/domain/api/tasks';
-import { runsByLines } from '@fieldops/domain/flows/line-flow';
+import { runsOnPhone } from '@fieldops/domain/flows/line-flow';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/button';
@@ -13,7 +13,7 @@ export function PoolScreen(): ReactElement {
   const { work, pool } = usePhone();
   const tabs = useNavigation();
   const accept = useServerAction(tasksApi.accept);
-  const tasks = pool?.tasks.filter(runsByLines);
+  const tasks = pool?.tasks.filter(runsOnPhone);
   const advice = work?.me.available
     ? 'New ones show here as they are posted.'
     : 'Turn on Available in your profile to see them.';
@@ -30,7 +30,7 @@ export function PoolScreen(): ReactElement {
         <TaskCard
           key={task.id}
           task={task}
-          detail={[work?.sites.find(({ id }) => id === task.siteId)?.name, task.where].filter(Boolean).join(' · ')}
+          detail={[work?.sites.find(({ id }) => id === task.siteId)?.name, task.where].filter(Boolean).join('\n')}
         >
           <Button
             label="Accept"

@@ -1,17 +1,19 @@
+import { describeClaims } from '@fieldops/domain/flows/free-move-flow';
 import { boundFor, type LineDraft } from '@fieldops/domain/flows/line-flow';
 import { type Floor, suggestBins } from '@fieldops/domain/stock/floor';
 import { binCode } from '@fieldops/domain/stock/transfers';
 import { remainingQty, type TaskLine } from '@fieldops/domain/tasks/task';
 import { goods } from '@fieldops/domain/words';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
-import { IconButton } from '@/components/button';
+import { View } from 'react-native';
 import { Across, Card, Pill, Row } from '@/components/card';
 import { Icon, IconTile } from '@/components/icon';
+import { Stepper } from '@/components/stepper';
+import { UndoButton } from '@/components/undo-button';
 import { Words } from '@/components/words';
 import { useColors } from '@/hooks/use-colors';
+import type { Posted } from '@/stores/flows';
 import { usePhone } from '@/stores/session';
-import type { Posted } from './use-line-flow';
 
 const CENTRED = { alignItems: 'center', paddingVertical: 24, borderRadius: 20 } as const;
 
@@ -94,6 +96,7 @@ export function OpenLine({ line, draft, floor, picking, onQuantity, onKeypad }: 
           nearId: line.fromLocationId,
           exceptIds: [line.fromLocationId, line.toLocationId],
         });
+  const otherClaims = floor.claimsOn(line.fromLocationId ?? '', itemId).filter(({ lineId }) => lineId !== line.id);
   const anyBin = picking ? undefined : { code: 'Any bin', note: suggested.map(({ code }) => code).join(', ') };
   return (
     <>
@@ -108,26 +111,14 @@ export function OpenLine({ line, draft, floor, picking, onQuantity, onKeypad }: 
           detail={line.sku ?? ''}
           end={qty > 0 ? <Icon name="checkmark-circle" tone="good" size={24} /> : undefined}
         />
-        <Across>
-          {qty > 0 && (
-            <IconButton icon="remove" label="One less" surface="border" onPress={() => onQuantity(qty - 1)} />
-          )}
-          <Pressable
-            role="button"
-            aria-label={`Quantity ${units}`}
-            disabled={qty === 0}
-            onPress={onKeypad}
-            style={{ flex: 1 }}
-          >
-            <Words kind="figure" centred>
-              {units}
-            </Words>
-            <Words kind="small" centred>
-              {floor.item(itemId)?.unit} · {remainingQty(line)} to do
-            </Words>
-          </Pressable>
-          {qty > 0 && <IconButton icon="add" label="One more" surface="border" onPress={() => onQuantity(qty + 1)} />}
-        </Across>
+        <Stepper
+          qty={units}
+          note={`${floor.item(itemId)?.unit} · ${remainingQty(line)} to do`}
+          locked={qty === 0}
+          onQuantity={onQuantity}
+          onKeypad={onKeypad}
+        />
+        {otherClaims.length > 0 && <Words kind="small">Also {describeClaims(otherClaims)}</Words>}
         {draft.shortReason && <Pill tone="warning" label={`Ends short: ${draft.shortReason}`} />}
       </Card>
     </>
@@ -148,7 +139,7 @@ export function PostedCard({ posted, floor }: { posted: Posted; floor?: Floor })
   return (
     <>
       <Card>
-        <Row icon="checkmark-circle" tone="good" title={posted.title}>
+        <Row icon="checkmark-circle" tone="good" title={posted.title} end={<UndoButton changeId={posted.changeId} />}>
           <Across wrap>
             <Pill
               tone={waiting ? 'warning' : 'good'}

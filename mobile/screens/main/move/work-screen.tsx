@@ -11,6 +11,7 @@ import { Button } from '@/components/button';
 import { Across } from '@/components/card';
 import { PutBackNotices } from '@/components/put-back-notices';
 import { HardwareScanner } from '@/components/scanner/hardware-scanner';
+import { HomeScanner } from '@/components/scanner/home-scanner';
 import { NextStep } from '@/components/scanner/next-step';
 import { Viewfinder } from '@/components/scanner/viewfinder';
 import { Screen } from '@/components/screen';
@@ -39,8 +40,10 @@ function Finished({ flow, taskId, onBack }: { flow: LineFlow; taskId: string; on
       onBack={onBack}
       footer={footer}
     >
+      <HomeScanner />
       <PutBackNotices />
       {flow.posted && <PostedCard posted={flow.posted} floor={flow.facts?.stock} />}
+      {flow.verdict?.tone === 'right' && !flow.posted && <Empty icon="arrow-undo" title={flow.verdict.title} />}
       {flow.verdict?.tone === 'wrong' && <Trouble error={{ message: flow.verdict.detail }} />}
       {!task && (
         <Empty

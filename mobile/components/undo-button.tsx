@@ -1,0 +1,48 @@
+import { describeReturn } from '@fieldops/domain/changes/describe';
+import { previewIntent } from '@fieldops/domain/changes/plan';
+import { right } from '@fieldops/domain/flows/verdict';
+import { orRefusal, Refusal } from '@fieldops/domain/refusals';
+import { type ReactElement, useState } from 'react';
+import { FREE_MOVE } from '@/stores/drafts';
+import { announce, inTurn } from '@/stores/flows';
+import { isRecent, keepRecentMove, useRecentMoves } from '@/stores/recent-moves';
+import { currentPhone, usePhone } from '@/stores/session';
+import { Button } from './button';
+import { Sheet } from './sheet';
+import { Trouble } from './states';
+import { Words } from './words';
+
+/** Reverses one of the worker's own recent moves, online or off. Shows nothing for any other. */
+export function UndoButton({ changeId }: { changeId: string | null }): ReactElement | null {
+  const [open, setOpen] = useState(false);
+  const move = useRecentMoves((state) => state.moves.find((each) => each.changeId === changeId));
+  const { present, entries } = usePhone();
+  const facts = move && present?.factsFor(move.siteId, move.taskId);
+  const refused = entries.some(({ change, state }) => change.id === changeId && state === 'refused');
+  if (!move || !facts || move.undone || refused || !isRecent(move)) return null;
+  if (!open) return <Button kind="plain" label="Undo" onPress={() => setOpen(true)} />;
+
+  const intent = { kind: 'undo', changeId: move.changeId } as const;
+  const plan = orRefusal(() => previewIntent(intent, { ...facts, pastMove: move }));
+  const key = move.taskId ?? FREE_MOVE;
+  const undo = (): void => {
+    setOpen(false);
+    inTurn(key, async () => {
+      await currentPhone().submit(intent, move.siteId, undefined, move);
+      keepRecentMove({ ...move, undone: true });
+      announce(key, right('Undone'));
+    });
+  };
+  return (
+    <Sheet title="Undo this move" onClose={() => setOpen(false)}>
+      {plan instanceof Refusal ? (
+        <Trouble error={plan} />
+      ) : (
+        <>
+          <Words kind="header">{describeReturn(facts.stock, move.transfers)}</Words>
+          <Button label="Undo the move" onPress={undo} />
+        </>
+      )}
+    </Sheet>
+  );
+}

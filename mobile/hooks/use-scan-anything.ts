@@ -1,0 +1,65 @@
+import { readBarcode, type Scan } from '@fieldops/domain/barcode/reader';
+import { type FloorFacts, startFreeMove } from '@fieldops/domain/flows/free-move-flow';
+import { taskStartedBy } from '@fieldops/domain/flows/home-scan';
+import { runsByLines } from '@fieldops/domain/flows/line-flow';
+import { right, unknownCode } from '@fieldops/domain/flows/verdict';
+import { FREE_MOVE, keepDraft } from '@/stores/drafts';
+import {
+  advanceFreeMove,
+  announce,
+  commitStep,
+  inTurn,
+  sendToLine,
+  standingFreeMove,
+  standingLine,
+} from '@/stores/flows';
+import { usePhone } from '@/stores/session';
+import { useRoutes } from './use-routes';
+import { useSite } from './use-site';
+
+export interface AnyScanner {
+  /** At the chosen site. Bin codes repeat between sites, so no other is tried. */
+  facts?: FloorFacts;
+  read(code: string): Scan;
+  scan(code: string, typed?: boolean): void;
+  openBin(binId: string, typed?: boolean): void;
+}
+
+/** A scan outside any task: a task's source bin opens the task, another bin or an item is looked up. */
+export function useScanAnything(): AnyScanner {
+  const [routes, { site }] = [useRoutes(), useSite()];
+  const present = usePhone((state) => state.present);
+  const facts = site && present?.factsFor(site.id);
+  const read = (code: string): Scan => (facts ? readBarcode(code, facts.stock.index) : { kind: 'unknown', code });
+  const lookUp = (itemId?: string): void => routes.navigate('Lookup', { itemId }, { pop: true });
+
+  const openBin = (binId: string, typed: boolean = false): void => {
+    if (!facts) return;
+    const verdict = right(facts.stock.location(binId)?.code ?? '');
+    inTurn(FREE_MOVE, () => commitStep(FREE_MOVE, facts, { draft: startFreeMove(binId, typed), verdict }));
+    lookUp();
+  };
+
+  const scan = (code: string, typed: boolean = false): void => {
+    const carrying = standingFreeMove();
+    if (carrying?.draft.carried.length) {
+      inTurn(FREE_MOVE, () =>
+        advanceFreeMove({ type: 'scan', scan: readBarcode(code, carrying.facts.stock.index), typed }),
+      );
+      return lookUp();
+    }
+    const found = read(code);
+    const task = taskStartedBy(found, present?.tasks.filter(runsByLines) ?? []);
+    if (task) {
+      // With goods already in hand, the source is not the next step.
+      if (!standingLine(task.id).draft?.qty) sendToLine(task.id, { type: 'scan', scan: found, typed });
+      routes.popTo('Tabs');
+      return routes.navigate('Work', { taskId: task.id });
+    }
+    if (found.kind === 'location') return openBin(found.location.id, typed);
+    void keepDraft(FREE_MOVE, undefined);
+    announce(FREE_MOVE, found.kind === 'item' ? right(found.item.name) : unknownCode(found));
+    lookUp(found.kind === 'item' ? found.item.id : undefined);
+  };
+  return { facts, read, scan, openBin };
+}

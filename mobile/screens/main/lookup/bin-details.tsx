@@ -1,0 +1,87 @@
+import { stockApi } from '@fieldops/domain/api/stock';
+import type { Location } from '@fieldops/domain/catalog';
+import { binIdsOf } from '@fieldops/domain/changes/change';
+import { describeClaims } from '@fieldops/domain/flows/free-move-flow';
+import { PAGE_SIZE } from '@fieldops/domain/limits';
+import type { Floor } from '@fieldops/domain/stock/floor';
+import { roomIn } from '@fieldops/domain/stock/transfers';
+import { plural } from '@fieldops/domain/words';
+import type { ReactElement } from 'react';
+import { Across, Card, Pill, Row } from '@/components/card';
+import { MovementRow } from '@/components/movement-row';
+import { UndoButton } from '@/components/undo-button';
+import { Words } from '@/components/words';
+import { useServerQuery } from '@/hooks/use-server';
+import { usePhone } from '@/stores/session';
+
+export function BinContents({
+  bin,
+  floor,
+  onItem,
+}: {
+  bin: Location;
+  floor: Floor;
+  onItem(itemId: string): void;
+}): ReactElement {
+  const contents = floor.contents(bin.id);
+  return (
+    <>
+      <Across wrap>
+        <Pill label={plural(contents.length, 'item')} />
+        <Pill label={plural(floor.unitsIn(bin.id), 'unit')} />
+        <Pill tone="accent" label={bin.capacity === null ? 'No limit on room' : `Room for ${roomIn(floor, bin)}`} />
+        {bin.blocked && <Pill tone="error" label="Blocked: stock may only leave" />}
+      </Across>
+      <Words kind="label">In this bin</Words>
+      <Card>
+        {contents.length === 0 && <Words kind="small">Nothing is on record here.</Words>}
+        {contents.slice(0, PAGE_SIZE).map(({ itemId, qty }) => (
+          <Row
+            key={itemId}
+            title={floor.item(itemId)?.name ?? ''}
+            detail={[floor.item(itemId)?.sku, describeClaims(floor.claimsOn(bin.id, itemId))]
+              .filter(Boolean)
+              .join(' · ')}
+            end={<Words kind="header">{qty}</Words>}
+            onPress={() => onItem(itemId)}
+          />
+        ))}
+        {contents.length > PAGE_SIZE && (
+          <Words kind="small">And {contents.length - PAGE_SIZE} more. Scan one to move it.</Words>
+        )}
+      </Card>
+    </>
+  );
+}
+
+const HISTORY_SHOWN = 15;
+
+export function BinHistory({ binId }: { binId: string }): ReactElement {
+  const history = useServerQuery(stockApi.movements, { query: { locationId: binId } });
+  const waiting = usePhone((state) => state.entries).filter(
+    ({ change, state }) => state === 'waiting' && binIdsOf(change).includes(binId),
+  );
+  return (
+    <>
+      <Words kind="label">History</Words>
+      <Card>
+        {waiting
+          .slice(-HISTORY_SHOWN)
+          .reverse()
+          .map(({ change, summary }) => (
+            <Row key={change.id} title={summary} detail="Waiting to send" />
+          ))}
+        {history.data?.movements.slice(0, HISTORY_SHOWN).map((movement) => (
+          <MovementRow key={movement.id} movement={movement} binId={binId}>
+            <UndoButton changeId={movement.changeId} />
+          </MovementRow>
+        ))}
+        {history.isPending && <Words kind="small">Loading…</Words>}
+        {history.isError && <Words kind="small">The full history needs a connection.</Words>}
+        {history.data?.movements.length === 0 && waiting.length === 0 && (
+          <Words kind="small">Nothing has moved here yet.</Words>
+        )}
+      </Card>
+    </>
+  );
+}
