@@ -10,7 +10,7 @@ import {
   uuidField,
 } from '../fields';
 import { placeSchema } from '../geo';
-import { MAX_COUNT_ENTRIES, MAX_MOVE_ITEMS } from '../limits';
+import { MAX_COUNT_ENTRIES, MAX_MOVE_ITEMS, MAX_TASK_LINES } from '../limits';
 import { taskStatusSchema } from '../tasks/task';
 import { deliveryCodeField } from '../tasks/task-input';
 
@@ -78,6 +78,9 @@ export const changeSchema = z.discriminatedUnion('kind', [
         }),
       )
       .max(MAX_COUNT_ENTRIES),
+    visitedIds: omittable(z.array(idField).max(MAX_TASK_LINES)).describe(
+      'The bins looked at, empty ones too; all by default',
+    ),
   }),
   onTask.extend({ kind: z.literal('arrived') }),
   onTask

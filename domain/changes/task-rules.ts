@@ -128,8 +128,10 @@ export function planCounts(change: ChangeOf<'counts'>, task: Task, stock: StockV
       throw refusal('invalid', `${item.name} is counted twice in ${bin.code}.`);
     counted.add(levelKey(bin.id, item.id)).add(bin.id);
   }
+  const seenEmpty = (binId: string): boolean =>
+    stock.unitsIn(binId) === 0 && (change.visitedIds?.includes(binId) ?? true);
   const finished = pendingLines(task)
-    .filter(({ fromLocationId: binId }) => binId !== null && (counted.has(binId) || stock.unitsIn(binId) === 0))
+    .filter(({ fromLocationId: binId }) => binId !== null && (counted.has(binId) || seenEmpty(binId)))
     .map((line): TaskLine => ({ ...line, state: 'done' }));
   const next = noted(
     { ...progress, task: withLines(progress.task, finished) },

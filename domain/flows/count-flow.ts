@@ -65,7 +65,9 @@ export function countIntent(draft: CountDraft, { task, stock }: CountFacts): Int
   const entries = rows.flatMap(({ itemId, counted }) =>
     counted === null ? [] : { locationId, itemId, countedQty: counted },
   );
-  return entries.length === rows.length ? { kind: 'counts', taskId: task.id, entries, typed } : undefined;
+  return entries.length === rows.length
+    ? { kind: 'counts', taskId: task.id, entries, visitedIds: [locationId], typed }
+    : undefined;
 }
 
 function wantedBins(task: Task): string {
