@@ -3,6 +3,7 @@ import { type FloorFacts, startFreeMove } from '@fieldops/domain/flows/free-move
 import { taskStartedBy } from '@fieldops/domain/flows/home-scan';
 import { runsByLines } from '@fieldops/domain/flows/line-flow';
 import { right, unknownCode } from '@fieldops/domain/flows/verdict';
+import { useRoute } from '@react-navigation/native';
 import { FREE_MOVE, keepDraft } from '@/stores/drafts';
 import {
   advanceFreeMove,
@@ -31,7 +32,9 @@ export function useScanAnything(): AnyScanner {
   const present = usePhone((state) => state.present);
   const facts = site && present?.factsFor(site.id);
   const read = (code: string): Scan => (facts ? readBarcode(code, facts.stock.index) : { kind: 'unknown', code });
-  const lookUp = (itemId?: string): void => routes.navigate('Lookup', { itemId }, { pop: true });
+  const afterTask = useRoute().name === 'Work';
+  const lookUp = (itemId?: string): void =>
+    afterTask ? routes.replace('Lookup', { itemId }) : routes.navigate('Lookup', { itemId });
 
   const openBin = (binId: string, typed: boolean = false): void => {
     if (!facts) return;

@@ -16,7 +16,7 @@ import { Empty } from '@/components/states';
 import { Words } from '@/components/words';
 import type { RouteProps } from '@/constants/routes';
 import { useDiscardGuard } from '../dashboard/use-discard-guard';
-import { KeypadSheet, TypeCodeSheet } from '../move/line-sheets';
+import { KeypadSheet, TypeCodeSheet } from '@/components/scan-sheets';
 import { BinsToCount, OpenBin, Variances } from './count-cards';
 import { useCountFlow } from './use-count-flow';
 

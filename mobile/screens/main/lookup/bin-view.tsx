@@ -25,7 +25,7 @@ import { Words } from '@/components/words';
 import { FREE_MOVE } from '@/stores/drafts';
 import { advanceFreeMove, inTurn, useLastStep } from '@/stores/flows';
 import { PostedCard } from '../move/line-cards';
-import { KeypadSheet, TypeCodeSheet } from '../move/line-sheets';
+import { KeypadSheet, TypeCodeSheet } from '@/components/scan-sheets';
 import { BinContents, BinHistory } from './bin-details';
 import { CarriedCard } from './carried-card';
 

@@ -13,7 +13,7 @@ import { useScanAnything } from '@/hooks/use-scan-anything';
 import { useSite } from '@/hooks/use-site';
 import { FREE_MOVE, keepDraft, useDrafts } from '@/stores/drafts';
 import { standingFreeMove, useLastStep } from '@/stores/flows';
-import { TypeCodeSheet } from '../move/line-sheets';
+import { TypeCodeSheet } from '@/components/scan-sheets';
 import { BinView } from './bin-view';
 
 const PROMPT = { title: 'Scan a bin or an item', detail: 'See its stock, or move it now' };

@@ -20,7 +20,7 @@ import type { RouteProps } from '@/constants/routes';
 import { useColors } from '@/hooks/use-colors';
 import { usePhone } from '@/stores/session';
 import { LockedCard, OpenLine, PostedCard } from './line-cards';
-import { KeypadSheet, ShortSheet, TypeCodeSheet } from './line-sheets';
+import { KeypadSheet, ShortSheet, TypeCodeSheet } from '@/components/scan-sheets';
 import { SampleLabels } from './sample-labels';
 import { type LineFlow, useLineFlow } from './use-line-flow';
 
