@@ -2,6 +2,7 @@ import { catalogApi } from '@fieldops/domain/api/catalog';
 import { deliveryApi } from '@fieldops/domain/api/delivery';
 import { demoApi } from '@fieldops/domain/api/demo';
 import type { Endpoint } from '@fieldops/domain/api/endpoint';
+import { labelsApi } from '@fieldops/domain/api/labels';
 import { peopleApi } from '@fieldops/domain/api/people';
 import { stockApi } from '@fieldops/domain/api/stock';
 import { syncApi } from '@fieldops/domain/api/sync';
@@ -10,8 +11,8 @@ import { expect, test } from 'vitest';
 import { Client, describeApi, type Input } from '../testing/server';
 import { DELIVERY, fates, HERE, JPEG, push, stamp, uploadPhoto, Warehouse } from '../testing/warehouse';
 
-const ENDPOINTS = [catalogApi, deliveryApi, peopleApi, stockApi, syncApi, tasksApi].flatMap((api): Endpoint[] =>
-  Object.values(api),
+const ENDPOINTS = [catalogApi, deliveryApi, labelsApi, peopleApi, stockApi, syncApi, tasksApi].flatMap(
+  (api): Endpoint[] => Object.values(api),
 );
 const nameOf = ({ method, path }: Endpoint): string => `${method} ${path}`;
 
@@ -52,6 +53,7 @@ describeApi('access', (server) => {
         catalogApi.locations,
         catalogApi.items,
         deliveryApi.drivers,
+        labelsApi.sheet,
         peopleApi.list,
         stockApi.levels,
         stockApi.movements,
