@@ -4,12 +4,15 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '@/components/button';
 import { Icon } from '@/components/icon';
+import { Screen } from '@/components/screen';
+import { Skeleton } from '@/components/states';
 import type { IconName } from '@/constants/icons';
 import type { Routes } from '@/constants/routes';
 import { FONTS } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
-import { usePhone } from '@/stores/session';
+import { signOut, usePhone } from '@/stores/session';
 import { CatalogScreen } from './catalog/catalog-screen';
 import { CountScreen } from './count/count-screen';
 import { DashboardScreen } from './dashboard/dashboard-screen';
@@ -30,18 +33,29 @@ const LABELLED_TAB_WIDTH = 60;
 const Stack = createNativeStackNavigator<Routes>();
 const Tab = createBottomTabNavigator();
 
+/** The tabs depend on the role; shown before it is known, they would be reset under the first tap. */
+function FirstSync(): ReactElement {
+  return (
+    <Screen title="Field Ops" subtitle="Loading your work">
+      <Skeleton />
+      <Button kind="plain" label="Sign out" onPress={signOut} />
+    </Screen>
+  );
+}
+
 function Tabs(): ReactElement {
   const me = usePhone((state) => state.work?.me);
   const [colors, insets] = [useColors(), useSafeAreaInsets()];
-  const office = me !== undefined && isSupervisor(me);
+  if (!me) return <FirstSync />;
+  const office = isSupervisor(me);
   const works = !office || me.skills.length > 0;
   const tabs: [string, IconName, ComponentType, boolean][] = [
     ['Dashboard', 'speedometer-outline', DashboardScreen, office],
     ['Stock', 'cube-outline', StockScreen, office],
     ['My Tasks', 'list', MyTasksScreen, works],
     ['Open Pool', 'albums-outline', PoolScreen, works],
-    ['Catalog', 'library-outline', CatalogScreen, me?.role === 'admin'],
-    ['People', 'people-outline', PeopleScreen, me?.role === 'admin'],
+    ['Catalog', 'library-outline', CatalogScreen, me.role === 'admin'],
+    ['People', 'people-outline', PeopleScreen, me.role === 'admin'],
     ['Profile', 'person-outline', ProfileScreen, true],
   ];
   const shownTabs = tabs.filter(([, , , shown]) => shown);
