@@ -46,6 +46,7 @@ function FirstSync(): ReactElement {
 function Tabs(): ReactElement {
   const me = usePhone((state) => state.work?.me);
   const [colors, insets] = [useColors(), useSafeAreaInsets()];
+  const { width } = useWindowDimensions();
   if (!me) return <FirstSync />;
   const office = isSupervisor(me);
   const works = !office || me.skills.length > 0;
@@ -59,7 +60,7 @@ function Tabs(): ReactElement {
     ['Profile', 'person-outline', ProfileScreen, true],
   ];
   const shownTabs = tabs.filter(([, , , shown]) => shown);
-  const labelsFit = useWindowDimensions().width >= shownTabs.length * LABELLED_TAB_WIDTH;
+  const labelsFit = width >= shownTabs.length * LABELLED_TAB_WIDTH;
   return (
     <Tab.Navigator
       screenOptions={{
