@@ -21,6 +21,7 @@ export const FIX_LIFETIME_MS = 2 * MINUTE_MS;
 export const PING_INTERVAL_MS = 30 * SECOND;
 
 export const REQUEST_TIMEOUT_MS = 15 * SECOND;
+export const FILE_TIMEOUT_MS = 2 * MINUTE_MS;
 export const POLL_INTERVAL_MS = 5 * SECOND;
 export const HEARTBEAT_MS = 10 * SECOND;
 export const FAILURES_BEFORE_PARKING = 5;

@@ -18,6 +18,7 @@ import { changeRoutes } from './changes/routes';
 import type { Store } from './db/store';
 import { deliveryRoutes } from './delivery/routes';
 import { demoRoutes } from './demo/routes';
+import { fileRoutes } from './files/routes';
 import { sendProblem } from './http/problems';
 import { createRouter } from './http/router';
 import { serveWebApp } from './http/web-app';
@@ -119,6 +120,7 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
   for (const routes of [
     peopleRoutes,
     catalogRoutes,
+    fileRoutes,
     labelRoutes,
     stockRoutes,
     taskRoutes,

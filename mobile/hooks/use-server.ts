@@ -1,4 +1,4 @@
-import type { Answer, Endpoint } from '@fieldops/domain/api/endpoint';
+import type { Endpoint } from '@fieldops/domain/api/endpoint';
 import {
   useInfiniteQuery,
   useMutation,
@@ -6,7 +6,7 @@ import {
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import type { CallInput } from '@/services/api';
+import type { CallInput, Reply } from '@/services/api';
 import { ask, refreshAll } from '@/stores/session';
 
 // For screens that need the server. Each is fetched again whenever the socket or the poll reports a change.
@@ -15,7 +15,7 @@ export function useServerQuery<Spec extends Endpoint>(
   spec: Spec,
   input: CallInput<Spec> = {},
   enabled: boolean = true,
-): UseQueryResult<Answer<Spec>> {
+): UseQueryResult<Reply<Spec>> {
   return useQuery({ queryKey: [spec.path, input], queryFn: () => ask(spec, input), enabled });
 }
 
@@ -30,7 +30,7 @@ export interface ServerList<Row> {
 export function useServerList<Spec extends Endpoint, Row>(
   spec: Spec,
   input: CallInput<Spec>,
-  rowsOf: (page: Answer<Spec>) => Row[],
+  rowsOf: (page: Reply<Spec>) => Row[],
 ): ServerList<Row> {
   const pages = useInfiniteQuery({
     queryKey: [spec.path, input, 'pages'],
@@ -49,6 +49,6 @@ export function useServerList<Spec extends Endpoint, Row>(
 
 export function useServerAction<Spec extends Endpoint>(
   spec: Spec,
-): UseMutationResult<Answer<Spec>, Error, CallInput<Spec>> {
+): UseMutationResult<Reply<Spec>, Error, CallInput<Spec>> {
   return useMutation({ mutationFn: (input: CallInput<Spec>) => ask(spec, input), onSettled: refreshAll });
 }

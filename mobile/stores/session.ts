@@ -1,10 +1,10 @@
-import type { Answer, Endpoint } from '@fieldops/domain/api/endpoint';
+import type { Endpoint } from '@fieldops/domain/api/endpoint';
 import { peopleApi, type Session } from '@fieldops/domain/api/people';
 import { QueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
-import { CallError, type CallInput, connectTo } from '@/services/api';
+import { CallError, type CallInput, connectTo, type Reply } from '@/services/api';
 import { watchServer } from '@/services/live';
 import { files, records, secrets } from '@/services/storage';
 import { readJson } from '@/services/storage-ports';
@@ -37,7 +37,7 @@ export function currentPhone(): Phone {
   return open.phone;
 }
 
-export async function ask<Spec extends Endpoint>(spec: Spec, input?: CallInput<Spec>): Promise<Answer<Spec>> {
+export async function ask<Spec extends Endpoint>(spec: Spec, input?: CallInput<Spec>): Promise<Reply<Spec>> {
   const asking = open;
   const { serverUrl, token } = asking?.credentials ?? {
     serverUrl: usePreferences.getState().serverUrl,
