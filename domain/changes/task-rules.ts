@@ -58,6 +58,11 @@ export function planStatus(change: ChangeOf<'status'>, task: Task): Effects {
   return { transfers: [], ...noted(progress, null, change.to) };
 }
 
+/** The timeline tells the supervisor when a code was entered by hand. */
+function markTyped(note: string, { typed }: { typed?: boolean }): string {
+  return typed ? `${note} · typed` : note;
+}
+
 function checkScans(change: ChangeOf<'line'>, line: TaskLine, type: TaskType): void {
   if (line.packageBarcode !== null) {
     const matches = !change.packageBarcode || isSameBarcode(change.packageBarcode, line.packageBarcode);
@@ -112,7 +117,7 @@ export function planLine(change: ChangeOf<'line'>, task: Task, stock: StockView)
   const subject =
     transfers.length > 0 ? describeTransfers(stock, transfers) : (line.itemName ?? `Package ${line.packageBarcode}`);
   const what = change.divertReason && change.qty > 0 ? `${subject} (${change.divertReason})` : subject;
-  return { transfers, ...creditLine(progress, line, change.qty, change.shortReason, what) };
+  return { transfers, ...creditLine(progress, line, change.qty, change.shortReason, markTyped(what, change)) };
 }
 
 /** Blank is not zero: a bin with stock on record and no entry stays to be counted. */
@@ -135,7 +140,7 @@ export function planCounts(change: ChangeOf<'counts'>, task: Task, stock: StockV
     .map((line): TaskLine => ({ ...line, state: 'done' }));
   const next = noted(
     { ...progress, task: withLines(progress.task, finished) },
-    `Counted ${plural(finished.length, 'bin')}`,
+    markTyped(`Counted ${plural(finished.length, 'bin')}`, change),
   );
   return { transfers: [], ...(pendingLines(next.task).length === 0 ? noted(next, null, 'completed') : next) };
 }

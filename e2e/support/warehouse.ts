@@ -3,12 +3,12 @@ import { catalogApi } from '@fieldops/domain/api/catalog';
 import { peopleApi } from '@fieldops/domain/api/people';
 import { stockApi } from '@fieldops/domain/api/stock';
 import { syncApi } from '@fieldops/domain/api/sync';
-import { tasksApi } from '@fieldops/domain/api/tasks';
+import { type TaskDetail, tasksApi } from '@fieldops/domain/api/tasks';
 import type { Intent } from '@fieldops/domain/changes/change';
 import type { Role } from '@fieldops/domain/people';
 import type { Movement } from '@fieldops/domain/stock/ledger';
 import type { Task } from '@fieldops/domain/tasks/task';
-import type { LineInput } from '@fieldops/domain/tasks/task-input';
+import type { LineInput, TaskInput } from '@fieldops/domain/tasks/task-input';
 import { expect } from '@playwright/test';
 import { type Account, createAccount } from './account';
 import type { Server } from './server';
@@ -16,14 +16,31 @@ import type { Server } from './server';
 export const BIN_A = 'A-01-02';
 export const BIN_B = 'B-04-01';
 export const TAPE = { sku: 'TAPE-48', name: 'Packing tape', barcode: '4006381333931' };
+export const SITE_PLACE = { lat: 38.9, lng: -77.03 };
+export const PACKAGES = ['PKG-1001', 'PKG-1002'] as const;
+/** About 1.1 km north of the site. */
+export const DELIVERY = {
+  customerName: 'Customer 1',
+  customerPhone: '+12025550177',
+  destAddress: '12 Quay Street',
+  destLat: 38.91,
+  destLng: -77.03,
+  otp: '4821',
+};
 
 export interface Warehouse {
+  siteId: string;
+  /** With both skills. */
   hire(name: string, role?: Role): Promise<Account>;
   /** Ten of the item into bin A; in the open pool unless given to someone. */
   putawayTask(assignee?: Account): Promise<Task>;
   /** Stocks bin A with ten, and asks for four of them in bin B. */
   moveTask(assignee: Account): Promise<Task>;
-  task(id: string): Promise<Task>;
+  /** Collects `PACKAGES` from the site. */
+  pickupTask(assignee?: Account): Promise<Task>;
+  /** Takes the first of `PACKAGES` to the customer of `DELIVERY`, but for what is `given`. */
+  deliveryTask(assignee?: Account, given?: Partial<TaskInput>): Promise<Task>;
+  task(id: string): Promise<TaskDetail>;
   stock(): Promise<Record<string, number>>;
   moves(): Promise<Movement[]>;
 }
@@ -32,23 +49,19 @@ export interface Warehouse {
 export async function createWarehouse(server: Server, admin: Account): Promise<Warehouse> {
   const { call } = admin;
   const { id: siteId } = await call(catalogApi.createSite, {
-    body: { name: 'North Warehouse', kind: 'warehouse', lat: 38.9, lng: -77.03, addressText: '1 Dock Road' },
+    body: { name: 'North Warehouse', kind: 'warehouse', ...SITE_PLACE, addressText: '1 Dock Road' },
   });
   const binA = await call(catalogApi.createLocation, { body: { siteId, code: BIN_A } });
   const binB = await call(catalogApi.createLocation, { body: { siteId, code: BIN_B } });
   const { id: itemId } = await call(catalogApi.createItem, { body: TAPE });
   let hired = 0;
 
-  const createTask = (type: Task['type'], line: LineInput, assignee?: Account): Promise<Task> =>
+  const post = (plan: Partial<TaskInput>, assignee?: Account): Promise<Task> =>
     call(tasksApi.create, {
-      body: {
-        siteId,
-        type,
-        dueAt: new Date(Date.now() + 3_600_000).toISOString(),
-        assigneeId: assignee?.id,
-        lines: [{ itemId, ...line }],
-      },
+      body: { siteId, dueAt: new Date(Date.now() + 3_600_000).toISOString(), assigneeId: assignee?.id, ...plan },
     });
+  const createTask = (type: Task['type'], line: LineInput, assignee?: Account): Promise<Task> =>
+    post({ type, lines: [{ itemId, ...line }] }, assignee);
   const putawayTask = (assignee?: Account): Promise<Task> =>
     createTask('putaway', { toLocationId: binA.id, expectedQty: 10 }, assignee);
 
@@ -67,10 +80,18 @@ export async function createWarehouse(server: Server, admin: Account): Promise<W
   };
 
   return {
+    siteId,
     putawayTask,
+    pickupTask: (assignee) =>
+      post({ type: 'pickup', lines: PACKAGES.map((packageBarcode) => ({ packageBarcode })) }, assignee),
+    deliveryTask: (assignee, given) =>
+      post({ type: 'delivery', lines: [{ packageBarcode: PACKAGES[0] }], ...DELIVERY, ...given }, assignee),
     hire: async (name, role = 'worker') => {
       const person = await createAccount(server, `+1202555011${hired++}`, name);
-      await call(peopleApi.update, { id: person.id, body: { role, siteIds: [siteId], skills: ['warehouse'] } });
+      await call(peopleApi.update, {
+        id: person.id,
+        body: { role, siteIds: [siteId], skills: ['warehouse', 'delivery'] },
+      });
       return person;
     },
     moveTask: async (assignee) => {

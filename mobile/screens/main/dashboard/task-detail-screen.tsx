@@ -7,7 +7,10 @@ import { TaskCard } from '@/components/task-card';
 import type { RouteProps } from '@/constants/routes';
 import { useServerQuery } from '@/hooks/use-server';
 import { TaskActions } from './task-actions';
+import { TaskCounts } from './task-counts';
+import { TaskCustomer } from './task-customer';
 import { TaskLines } from './task-lines';
+import { TaskProofs } from './task-proofs';
 import { TaskTimeline } from './task-timeline';
 import { progressWords } from './task-words';
 
@@ -25,6 +28,9 @@ export function TaskDetailScreen({ route, navigation }: RouteProps<'TaskDetail'>
       {task && (
         <>
           <TaskCard task={task} detail={progressWords(task)} />
+          <TaskProofs proofs={task.proofs} />
+          <TaskCounts counts={task.counts} />
+          <TaskCustomer task={task} />
           <TaskLines lines={task.lines} />
           <TaskTimeline events={task.events} />
         </>

@@ -3,6 +3,7 @@ import { goods, route } from '@fieldops/domain/words';
 import type { ReactElement } from 'react';
 import { Card, Pill, Row } from '@/components/card';
 import { Words } from '@/components/words';
+import { Section } from './section';
 
 const LINE_LOOKS = {
   pending: { label: 'To do', tone: 'muted' },
@@ -13,10 +14,7 @@ const LINE_LOOKS = {
 export function TaskLines({ lines }: { lines: readonly TaskLine[] }): ReactElement | null {
   if (lines.length === 0) return null;
   return (
-    <>
-      <Words kind="label" role="heading">
-        Lines
-      </Words>
+    <Section title={lines[0]?.packageBarcode ? 'Packages' : 'Lines'}>
       <Card>
         {lines.map((line) => (
           <Row
@@ -41,6 +39,6 @@ export function TaskLines({ lines }: { lines: readonly TaskLine[] }): ReactEleme
           </Row>
         ))}
       </Card>
-    </>
+    </Section>
   );
 }

@@ -1,17 +1,15 @@
-import { PLACE_FLAG_WORDS } from '@fieldops/domain/geo';
 import { STATUS_WORDS, type TaskEvent } from '@fieldops/domain/tasks/task';
 import type { ReactElement } from 'react';
-import { Across, Card, Pill, Row } from '@/components/card';
+import { Card, Pill, Row } from '@/components/card';
 import { Words } from '@/components/words';
 import { STATUS_TONES } from '@/constants/icons';
 import { shortTime } from '@/services/times';
+import { PlaceFlagPill } from './place-flag-pill';
+import { Section } from './section';
 
 export function TaskTimeline({ events }: { events: readonly TaskEvent[] }): ReactElement {
   return (
-    <>
-      <Words kind="label" role="heading">
-        Timeline
-      </Words>
+    <Section title="Timeline">
       <Card>
         {events.map(({ id, note, fromStatus, toStatus, actorName, at, flag, overrideNote }) => (
           <Row
@@ -24,15 +22,11 @@ export function TaskTimeline({ events }: { events: readonly TaskEvent[] }): Reac
               ) : undefined
             }
           >
-            {flag && (
-              <Across wrap>
-                <Pill icon="flag-outline" tone="warning" label={PLACE_FLAG_WORDS[flag]} />
-              </Across>
-            )}
+            <PlaceFlagPill flag={flag} />
             {overrideNote ? <Words kind="small">{overrideNote}</Words> : null}
           </Row>
         ))}
       </Card>
-    </>
+    </Section>
   );
 }

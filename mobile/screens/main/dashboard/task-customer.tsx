@@ -1,0 +1,31 @@
+import { isLive } from '@fieldops/domain/tasks/states';
+import type { Task } from '@fieldops/domain/tasks/task';
+import type { ReactElement } from 'react';
+import { Card, Row } from '@/components/card';
+import { Words } from '@/components/words';
+import { Section } from './section';
+
+export function TaskCustomer({ task }: { task: Task }): ReactElement | null {
+  const { customerName, customerPhone, destAddress, destLat, destLng, otp, status } = task;
+  if (!destAddress) return null;
+  return (
+    <Section title="Customer">
+      <Card>
+        <Row icon="person-outline" title={customerName ?? ''} detail={customerPhone ?? 'No phone number'} />
+        <Row icon="location-outline" title={destAddress} detail={`${destLat}, ${destLng}`} />
+        {otp && isLive(status) && (
+          <Row
+            icon="keypad-outline"
+            title="Delivery code"
+            detail="Give it to the customer, not the driver."
+            end={
+              <Words kind="title" selectable>
+                {otp}
+              </Words>
+            }
+          />
+        )}
+      </Card>
+    </Section>
+  );
+}
