@@ -8,6 +8,13 @@ export interface ListedShelf extends Shelf {
   keys(): Promise<readonly string[]>;
 }
 
+/** JPEG bytes by the photo's id. */
+export interface PhotoShelf {
+  read(id: string): Promise<ArrayBuffer | null>;
+  write(id: string, bytes: ArrayBuffer): Promise<void>;
+  remove(id: string): Promise<void>;
+}
+
 export async function readJson<Value>(shelf: Shelf, key: string): Promise<Value | undefined> {
   const text = await shelf.read(key);
   return text === null ? undefined : JSON.parse(text);

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { File, Paths } from 'expo-file-system';
 import * as SecureStore from 'expo-secure-store';
-import type { ListedShelf, Shelf } from './storage-ports';
+import type { ListedShelf, PhotoShelf, Shelf } from './storage-ports';
 
 /** Small values, each written whole or not at all. */
 export const records: ListedShelf = {
@@ -19,6 +19,21 @@ export const files: Shelf = {
   write: async (name, text) => fileOf(name).write(text),
   remove: async (name) => (fileOf(name).exists ? fileOf(name).delete() : undefined),
 };
+
+// Only the name is ever kept: iOS moves the documents folder at each update.
+const photoName = (id: string): string => `photo-${id}.jpg`;
+
+export const photos: PhotoShelf = {
+  read: async (id) => (fileOf(photoName(id)).exists ? fileOf(photoName(id)).arrayBuffer() : null),
+  write: async (id, bytes) => fileOf(photoName(id)).write(new Uint8Array(bytes)),
+  remove: (id) => files.remove(photoName(id)),
+};
+
+/** What an image view takes to show a kept photo. */
+export async function photoUri(id: string): Promise<string | null> {
+  const file = fileOf(photoName(id));
+  return file.exists ? file.uri : null;
+}
 
 export const secrets: Shelf = {
   read: (key) => SecureStore.getItemAsync(key),

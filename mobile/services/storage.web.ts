@@ -1,5 +1,5 @@
 import { del, get, keys, set } from 'idb-keyval';
-import type { ListedShelf, Shelf } from './storage-ports';
+import type { ListedShelf, PhotoShelf, Shelf } from './storage-ports';
 
 // IndexedDB says when a write has committed; localStorage keeps it in memory for seconds.
 export const records: ListedShelf = {
@@ -10,3 +10,14 @@ export const records: ListedShelf = {
 };
 export const files: Shelf = records;
 export const secrets: Shelf = records;
+
+export const photos: PhotoShelf = {
+  read: async (id) => (await get<ArrayBuffer>(`jpeg/${id}`)) ?? null,
+  write: (id, bytes) => set(`jpeg/${id}`, bytes),
+  remove: (id) => del(`jpeg/${id}`),
+};
+
+export async function photoUri(id: string): Promise<string | null> {
+  const bytes = await photos.read(id);
+  return bytes && URL.createObjectURL(new Blob([bytes], { type: 'image/jpeg' }));
+}
