@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { latField, lngField } from './fields';
-import { NEARBY_METRES } from './limits';
+import { FIX_LIFETIME_MS, NEARBY_METRES } from './limits';
 import { refusal } from './refusals';
 
 export interface Point {
@@ -10,6 +10,17 @@ export interface Point {
 
 export const placeSchema = z.object({ lat: latField, lng: lngField, accuracy: z.number().min(0).default(0) });
 export type Place = z.infer<typeof placeSchema>;
+
+/** A position, and when the phone heard it. */
+export interface Fix extends Place {
+  at: number;
+}
+
+/** A stale fix is "no location". So is one from the future, which a clock set back would keep fresh. */
+export function freshPlace(fix: Fix | undefined, now: number): Place | undefined {
+  if (!fix || Math.abs(now - fix.at) >= FIX_LIFETIME_MS) return undefined;
+  return { lat: fix.lat, lng: fix.lng, accuracy: fix.accuracy };
+}
 
 export const placeFlagSchema = z.enum(['no_location', 'override']);
 export type PlaceFlag = z.infer<typeof placeFlagSchema>;
@@ -30,6 +41,10 @@ export function estimateMinutes(metres: number): number {
   return Math.max(1, Math.round(metres / TOWN_SPEED_METRES_PER_MINUTE));
 }
 
+export function isNearby(place: Place, target: Point): boolean {
+  return metresBetween(place, target) - place.accuracy <= NEARBY_METRES;
+}
+
 /** The 300 m rule. Returns what the supervisor should see beside the confirmation. */
 export function checkPlace(
   place: Place | undefined,
@@ -37,8 +52,7 @@ export function checkPlace(
   overrideNote: string | undefined,
 ): PlaceFlag | null {
   if (!place) return 'no_location';
-  const metres = metresBetween(place, target);
-  if (metres - place.accuracy <= NEARBY_METRES) return null;
+  if (isNearby(place, target)) return null;
   if (overrideNote) return 'override';
-  throw refusal('too_far', metres);
+  throw refusal('too_far', metresBetween(place, target));
 }

@@ -83,7 +83,7 @@ export function couldNotScan<Draft extends Attempts>(draft: Draft): Step<Draft> 
   };
 }
 
-export function mayType(draft: Attempts): boolean {
+export function mayType(draft: Pick<Attempts, 'misses'>): boolean {
   return draft.misses >= MISSES_BEFORE_TYPING;
 }
 

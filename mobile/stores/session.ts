@@ -10,6 +10,7 @@ import { files, records, secrets } from '@/services/storage';
 import { readJson } from '@/services/storage-ports';
 import { loadDrafts } from './drafts';
 import { Phone, type PhoneState } from './phone';
+import { followPlace } from './place';
 import { loadRecentMoves } from './recent-moves';
 import { loadPreferences, usePreferences } from './preferences';
 
@@ -68,7 +69,9 @@ async function resume(credentials: Credentials): Promise<void> {
   await loadDrafts(userId, (id) => usePhone.getState().entries.some(({ change }) => change.id === id));
   const stopWatching = watchServer(serverUrl, token, refreshAll);
   const foreground = AppState.addEventListener('change', (state) => state === 'active' && refreshAll());
+  const stopFollowing = followPlace();
   const stop = (): void => {
+    stopFollowing();
     stopWatching();
     foreground?.remove();
   };

@@ -1,4 +1,5 @@
 // Stand-ins for the native modules that jest-expo leaves empty. Everything above them is the app's own code.
+// expo-file-system brings its own, a disk in memory.
 import { jest } from '@jest/globals';
 import 'react-native-gesture-handler/jestSetup';
 
@@ -28,16 +29,63 @@ jest.mock('expo-secure-store', () => {
   };
 });
 
-jest.mock('expo-file-system', () => {
-  const disk = new Map<string, string>();
-  function File(folder: string, name: string) {
-    const path = `${folder}/${name}`;
-    return {
-      exists: disk.has(path),
-      text: async () => disk.get(path),
-      write: (text: string) => disk.set(path, text),
-      delete: () => disk.delete(path),
-    };
-  }
-  return { File, Paths: { document: 'documents' } };
+const mockPhone = jest.requireActual<typeof import('./device')>('./device');
+
+jest.mock('expo-location', () => ({
+  Accuracy: jest.requireActual<{ LocationAccuracy: object }>('expo-location/build/Location.types').LocationAccuracy,
+  getForegroundPermissionsAsync: () => mockPhone.permission('location'),
+  requestForegroundPermissionsAsync: () => mockPhone.askPermission('location'),
+  getBackgroundPermissionsAsync: () => mockPhone.permission('background'),
+  requestBackgroundPermissionsAsync: () => mockPhone.askPermission('background'),
+  getCurrentPositionAsync: async () => mockPhone.locationNow(),
+  watchPositionAsync: async (_: object, watcher: (location: object) => void) => {
+    mockPhone.device.watchers.add(watcher);
+    watcher(mockPhone.locationNow());
+    return { remove: () => mockPhone.device.watchers.delete(watcher) };
+  },
+  startLocationUpdatesAsync: async (name: string, options: object) => void mockPhone.device.updates.set(name, options),
+  hasStartedLocationUpdatesAsync: async (name: string) => mockPhone.device.updates.has(name),
+  stopLocationUpdatesAsync: async (name: string) => {
+    if (!mockPhone.device.updates.delete(name)) throw new Error(`Task '${name}' not found`);
+  },
+}));
+
+jest.mock('expo-task-manager', () => ({
+  defineTask: (name: string, run: () => Promise<void>) => mockPhone.backgroundTasks.set(name, run),
+}));
+
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { HIGH: 6 },
+  setNotificationHandler: jest.fn(),
+  setNotificationChannelAsync: jest.fn(async (id: string) => void mockPhone.device.channels.push(id)),
+  getPermissionsAsync: () => mockPhone.permission('notices'),
+  requestPermissionsAsync: jest.fn(() => mockPhone.askPermission('notices')),
+  scheduleNotificationAsync: jest.fn(async ({ content }: { content: { title: string; body: string } }) => {
+    mockPhone.device.notices.push(content);
+  }),
+  dismissAllNotificationsAsync: async () => void mockPhone.device.notices.splice(0),
+}));
+
+jest.mock('react-native-maps', () => ({
+  __esModule: true,
+  default: 'MapView',
+  Marker: 'Marker',
+  PROVIDER_GOOGLE: 'google',
+}));
+jest.mock('expo-image', () => ({ Image: 'ExpoImage' }));
+jest.mock('expo-linking', () => ({ openURL: jest.fn(async () => true), openSettings: jest.fn(async () => undefined) }));
+jest.mock('expo-sharing', () => ({ isAvailableAsync: async () => true, shareAsync: jest.fn(async () => undefined) }));
+jest.mock('expo-document-picker', () => ({
+  getDocumentAsync: jest.fn(async () => ({ canceled: true, assets: null })),
+}));
+
+// It changes no pixel: the "saved" picture is the file that it was given.
+jest.mock('expo-image-manipulator', () => {
+  const manipulate = (uri: string) => {
+    const size = { width: 640, height: 480 };
+    const image = { ...size, saveAsync: async () => ({ uri, ...size }), release: jest.fn() };
+    const context = { resize: jest.fn((): object => context), renderAsync: async () => image, release: jest.fn() };
+    return context;
+  };
+  return { ImageManipulator: { manipulate: jest.fn(manipulate) }, SaveFormat: { JPEG: 'jpeg' } };
 });

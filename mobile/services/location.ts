@@ -1,0 +1,30 @@
+import type { Fix } from '@fieldops/domain/geo';
+import * as Location from 'expo-location';
+
+const OPTIONS: Location.LocationOptions = {
+  accuracy: Location.Accuracy.High,
+  timeInterval: 10_000,
+  distanceInterval: 20,
+  mayShowUserSettingsDialog: false,
+};
+
+export function fixOf({ coords, timestamp }: Location.LocationObject): Fix {
+  return { lat: coords.latitude, lng: coords.longitude, accuracy: Math.max(0, coords.accuracy ?? 0), at: timestamp };
+}
+
+/** Asks for permission once. Reports `undefined` if it is denied. Gives the function that stops the watch. */
+export async function watchFixes(report: (fix: Fix | undefined) => void): Promise<() => void> {
+  const standing = await Location.getForegroundPermissionsAsync();
+  const { granted } =
+    standing.status === 'undetermined' ? await Location.requestForegroundPermissionsAsync() : standing;
+  if (!granted) {
+    report(undefined);
+    return () => undefined;
+  }
+  const watch = await Location.watchPositionAsync(OPTIONS, (location) => report(fixOf(location)));
+  return () => watch.remove();
+}
+
+export async function readFix(): Promise<Fix> {
+  return fixOf(await Location.getCurrentPositionAsync(OPTIONS));
+}
