@@ -6,7 +6,7 @@ import { AppState } from 'react-native';
 import { create } from 'zustand';
 import { CallError, type CallInput, connectTo, type Reply } from '@/services/api';
 import { watchServer } from '@/services/live';
-import { files, records, secrets } from '@/services/storage';
+import { files, photos, records, secrets } from '@/services/storage';
 import { readJson } from '@/services/storage-ports';
 import { loadDrafts } from './drafts';
 import { Phone, type PhoneState } from './phone';
@@ -60,7 +60,7 @@ export function refreshAll(): void {
 async function resume(credentials: Credentials): Promise<void> {
   const { serverUrl, token, userId } = credentials;
   const phone = new Phone({
-    ...{ userId, records, files, call: connectTo(serverUrl, token), newId: randomUUID },
+    ...{ userId, records, files, photos, call: connectTo(serverUrl, token), newId: randomUUID },
     show: (state) => usePhone.setState(state, true),
     onPulled: () => void queryClient.invalidateQueries(undefined, { cancelRefetch: false }),
     onSignedOut: endSession,
