@@ -1,5 +1,6 @@
-import { binIdsOf, type Change, isStart, type Outcome, taskIdOf } from '@fieldops/domain/changes/change';
+import { binIdsOf, type Change, isStart, type Outcome, photoIdOf, taskIdOf } from '@fieldops/domain/changes/change';
 import type { PastMove } from '@fieldops/domain/changes/facts';
+import { isCodeRefusal, restsOnCode } from '@fieldops/domain/flows/delivery-flow';
 import { levelChanges } from '@fieldops/domain/stock/transfers';
 import { MAX_BATCH_CHANGES, MAX_BODY_BYTES } from '@fieldops/domain/limits';
 import { type ListedShelf, readAll } from './storage-ports';
@@ -12,6 +13,10 @@ export interface Entry {
   /** `sent` was applied, but no pull has shown its effect yet. */
   state: 'waiting' | 'sent' | 'parked' | 'refused';
   cause?: string;
+  /** The refusal's code. */
+  code?: string;
+  /** Why the server would not take the change's photo. */
+  photoCause?: string;
   /** For an undo: the move that it reverses, which the queue may no longer hold. */
   undoes?: PastMove & { taskId?: string };
 }
@@ -65,11 +70,18 @@ export class Outbox {
   /** An applied change stays until the pull that carries its effect. */
   settle(outcomes: readonly Outcome[], source: 'push' | 'pull'): void {
     const byId = new Map(outcomes.map((outcome) => [outcome.id, outcome]));
+    // A name given while a code's answer was awaited is not needed once the code proves right.
+    const deliveredIds = this.entries
+      .filter(({ change }) => restsOnCode(change) && byId.get(change.id)?.outcome === 'applied')
+      .map(({ change }) => taskIdOf(change));
     this.revise((entry) => {
-      const outcome = byId.get(entry.change.id);
-      if (!outcome) return entry;
+      const { change, state } = entry;
+      const outcome = byId.get(change.id);
+      const needless = change.kind === 'delivered' && state === 'waiting' && deliveredIds.includes(change.taskId);
+      if (!outcome) return needless ? null : entry;
       if (outcome.outcome === 'applied') return source === 'pull' ? null : { ...entry, state: 'sent' };
-      return isStart(entry.change) ? null : { ...entry, state: 'refused', cause: outcome.detail };
+      if (isStart(change) || isCodeRefusal(outcome.code)) return null;
+      return { ...entry, state: 'refused', code: outcome.code, cause: outcome.detail };
     });
   }
 
@@ -86,6 +98,8 @@ export class Outbox {
       }
       characters += JSON.stringify(entry.change).length;
       if (batch.length === most || (batch.length > 0 && characters > MAX_BODY_BYTES / 4)) break;
+      // A change with a photo goes alone, so that those before it never wait for the upload.
+      if (photoIdOf(entry.change)) return batch.length > 0 ? batch : [entry];
       batch.push(entry);
     }
     return batch;

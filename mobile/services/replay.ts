@@ -1,6 +1,7 @@
 import type { Work } from '@fieldops/domain/api/sync';
 import { taskIdOf } from '@fieldops/domain/changes/change';
 import { planChange } from '@fieldops/domain/changes/plan';
+import { restsOnCode } from '@fieldops/domain/flows/delivery-flow';
 import type { FloorFacts } from '@fieldops/domain/flows/free-move-flow';
 import { orRefusal, Refusal } from '@fieldops/domain/refusals';
 import type { Claim } from '@fieldops/domain/stock/floor';
@@ -31,7 +32,8 @@ export function replay(work: Work | undefined, copy: SiteCopy, entries: readonly
       : undefined;
   };
   for (const { change, siteId, state, undoes } of entries) {
-    const facts = state === 'refused' ? undefined : factsFor(siteId, undoes?.taskId ?? taskIdOf(change));
+    if (state === 'refused' || (restsOnCode(change) && state !== 'sent')) continue;
+    const facts = factsFor(siteId, undoes?.taskId ?? taskIdOf(change));
     const plan =
       facts && orRefusal(() => planChange(change, { ...facts, at: Date.parse(change.at), pastMove: undoes }));
     if (!plan || plan instanceof Refusal) continue;

@@ -1,18 +1,30 @@
+import { deliveryApi } from '@fieldops/domain/api/delivery';
 import { type Pool, syncApi, type Work } from '@fieldops/domain/api/sync';
-import { type Change, changeSchema, type Intent, taskIdOf } from '@fieldops/domain/changes/change';
+import {
+  type Change,
+  changeSchema,
+  type Intent,
+  type Outcome,
+  photoIdOf,
+  taskIdOf,
+} from '@fieldops/domain/changes/change';
 import { describeChange } from '@fieldops/domain/changes/describe';
+import { isCodeRefusal } from '@fieldops/domain/flows/delivery-flow';
 import { FAILURES_BEFORE_PARKING, POLL_INTERVAL_MS } from '@fieldops/domain/limits';
 import { type Call, CallError } from '../services/api';
 import { Mirror } from '../services/mirror';
 import { type Entry, Outbox } from '../services/outbox';
+import { type KeptPhoto, PhotoAlbum } from '../services/photo-album';
 import { type Present, replay } from '../services/replay';
-import type { ListedShelf, Shelf } from '../services/storage-ports';
+import type { ListedShelf, PhotoShelf, Shelf } from '../services/storage-ports';
 
 export interface PhoneState {
   work?: Work;
   pool?: Pool;
   present?: Present;
   entries: Entry[];
+  /** By task id. */
+  photos?: Record<string, KeptPhoto | undefined>;
   /** Why the last exchange with the server failed, if it did. */
   trouble?: 'offline' | 'server' | 'storage';
 }
@@ -22,6 +34,7 @@ export interface PhonePorts {
   call: Call;
   records: ListedShelf;
   files: Shelf;
+  photos: PhotoShelf;
   newId(): string;
   show(state: PhoneState): void;
   onPulled(): void;
@@ -29,11 +42,15 @@ export interface PhonePorts {
 }
 
 const FIRST_RETRY_MS = 250;
+/** Answers that sending the same photo again would not change. */
+const PHOTO_REFUSED = [400, 403, 404, 409, 413, 415, 422];
 
 /** One signed-in person's offline engine: it keeps their changes, sends them in order, and pulls. */
 export class Phone {
   private readonly outbox: Outbox;
   private readonly mirror: Mirror;
+  private readonly album: PhotoAlbum;
+  private readonly uploadedIds = new Set<string>();
   private trouble: PhoneState['trouble'];
   private running: Promise<void> | undefined;
   private again = false;
@@ -46,11 +63,12 @@ export class Phone {
   constructor(private readonly ports: PhonePorts) {
     this.outbox = new Outbox(`outbox/${ports.userId}/`, ports.records);
     this.mirror = new Mirror(`mirror/${ports.userId}`, ports.records, ports.files, ports.newId);
+    this.album = new PhotoAlbum(`photo/${ports.userId}/`, ports.records, ports.photos);
   }
 
   async load(): Promise<void> {
-    await Promise.all([this.outbox.load(), this.mirror.load()]);
-    this.outbox.settle(this.mirror.head.outcomes, 'pull');
+    await Promise.all([this.outbox.load(), this.mirror.load(), this.album.load()]);
+    this.settle(this.mirror.head.outcomes, 'pull');
     this.show();
   }
 
@@ -60,8 +78,33 @@ export class Phone {
 
   private show(): void {
     const { work, pool } = this.mirror.head;
-    if (!this.stopped)
-      this.ports.show({ work, pool, present: this.present(), entries: this.outbox.entries, trouble: this.trouble });
+    const [entries, photos] = [this.outbox.entries, this.album.byTask()];
+    if (!this.stopped) this.ports.show({ work, pool, present: this.present(), entries, photos, trouble: this.trouble });
+  }
+
+  private settle(outcomes: readonly Outcome[], source: 'push' | 'pull'): void {
+    for (const { change } of this.outbox.entries) {
+      const photoId = photoIdOf(change);
+      const outcome = photoId && outcomes.find(({ id }) => id === change.id);
+      if (!outcome) continue;
+      if (isCodeRefusal(outcome.code)) this.album.mark(photoId, { codeRefusal: outcome });
+      if (outcome.outcome === 'applied' || outcome.code === 'photo_missing') this.album.mark(photoId, { spent: true });
+    }
+    this.outbox.settle(outcomes, source);
+  }
+
+  /** The album first: it holds what is left to say of a change that leaves the queue. */
+  private async save(): Promise<void> {
+    await this.album.save();
+    await this.outbox.save();
+  }
+
+  /** Makes this the photo of the task's next proof. Resolves to its id, once it is on disk. */
+  async keepPhoto(taskId: string, bytes: ArrayBuffer): Promise<string> {
+    const id = this.ports.newId();
+    await this.album.add(id, taskId, bytes);
+    this.show();
+    return id;
   }
 
   /** Resolves once the change is on disk. */
@@ -79,6 +122,7 @@ export class Phone {
       summary: facts ? describeChange(change, { ...facts, pastMove: undoes }) : change.kind,
       undoes,
     });
+    this.album.mark(photoIdOf(change), { codeRefusal: undefined });
     this.show();
     void this.sync();
   }
@@ -91,7 +135,9 @@ export class Phone {
 
   /** The server keeps a refused change for the supervisor, so the worker may clear their own copy. */
   clearRefused(id: string): void {
-    this.outbox.revise((entry) => (entry.state === 'refused' && entry.change.id === id ? null : entry));
+    const cleared = this.outbox.entries.find(({ state, change }) => state === 'refused' && change.id === id);
+    this.outbox.revise((entry) => (entry === cleared ? null : entry));
+    this.album.mark(cleared && photoIdOf(cleared.change), { spent: true });
     this.show();
     void this.sync();
   }
@@ -135,10 +181,11 @@ export class Phone {
       const firstId = batch[0].change.id;
       const changes = (this.suspects.has(firstId) ? batch.slice(0, 1) : batch).map(({ change }) => change);
       try {
+        await this.uploadPhotoOf(batch[0].change);
         const { results } = await this.ports.call(syncApi.push, {
           body: { sentAt: new Date().toISOString(), changes },
         });
-        this.outbox.settle(results, 'push');
+        this.settle(results, 'push');
         this.suspects.delete(firstId);
       } catch (error) {
         if (!(error instanceof CallError) || ![400, 413, 500].includes(error.status)) throw error;
@@ -153,24 +200,43 @@ export class Phone {
     }
   }
 
-  private async pull(): Promise<void> {
-    // The pull replaces the outcomes on disk, so the last ones must first have reached their entries.
-    await this.outbox.save();
-    const asked = this.outbox.entries.filter(({ state }) => state !== 'refused').map(({ change }) => change.id);
-    const changed = await this.mirror.pull(this.ports.call, asked, (outcomes) => {
-      this.outbox.settle(outcomes, 'pull');
-      this.show();
-    });
-    await this.outbox.save();
-    if (changed && !this.stopped) this.ports.onPulled();
+  /** With its photo lost or refused, the change still goes: the server refuses it, and keeps it for the supervisor. */
+  private async uploadPhotoOf(change: Change): Promise<void> {
+    if (!('photoId' in change) || this.uploadedIds.has(change.photoId)) return;
+    const { photoId: id, taskId } = change;
+    const explain = (photoCause: string): void =>
+      this.outbox.revise((entry) => (entry.change.id === change.id ? { ...entry, photoCause } : entry));
+    const bytes = await this.ports.photos.read(id).catch(() => null);
+    if (!bytes) return explain('The photo is no longer on this phone.');
+    try {
+      await this.ports.call(deliveryApi.uploadPhoto, { params: { id }, query: { taskId }, bytes });
+      this.uploadedIds.add(id);
+    } catch (error) {
+      if (!(error instanceof CallError) || !PHOTO_REFUSED.includes(error.status)) throw error;
+      explain(error.message);
+    }
   }
 
-  /** Clears the copy of the site. The queue stays: it belongs to its user, who may sign in again. */
+  private async pull(): Promise<void> {
+    // The pull replaces the outcomes on disk, so the last ones must first have reached their entries.
+    await this.save();
+    const asked = this.outbox.entries.filter(({ state }) => state !== 'refused').map(({ change }) => change.id);
+    const changed = await this.mirror.pull(this.ports.call, asked, (outcomes) => {
+      this.settle(outcomes, 'pull');
+      this.show();
+    });
+    await this.save();
+    if (changed && !this.stopped) this.ports.onPulled();
+    const { work } = this.mirror.head;
+    if (work) await this.album.sweep(this.outbox.entries, work);
+  }
+
+  /** Clears the copy of the site. The queue and its photos stay: they belong to their user, who may sign in again. */
   async close(): Promise<void> {
     this.stopped = true;
     clearTimeout(this.retry);
     await this.running;
-    await this.outbox.save();
+    await this.save();
     await this.mirror.erase();
   }
 }

@@ -23,12 +23,12 @@ export function ChangesScreen({ navigation }: RouteProps<'Changes'>): ReactEleme
   return (
     <Screen title="Your changes" onBack={navigation.goBack}>
       {shown.length === 0 && <Empty icon="cloud-done-outline" title="Everything is recorded" />}
-      {shown.map(({ change, summary, state, cause }) => {
+      {shown.map(({ change, summary, state, cause, photoCause }) => {
         const kept = work?.cases.find(({ id }) => id === change.id);
         const settlement = kept?.settlement;
         return (
           <Card key={change.id}>
-            <Row title={summary} detail={cause}>
+            <Row title={summary} detail={[photoCause, cause].filter(Boolean).join(' ')}>
               <Across wrap>
                 <Pill {...STATES[state]} />
                 <Pill icon="time-outline" label={shortTime(change.at)} />
