@@ -8,7 +8,11 @@ export interface Point {
   lng: number;
 }
 
-export const placeSchema = z.object({ lat: latField, lng: lngField, accuracy: z.number().min(0).default(0) });
+const pointSchema = z.object({ lat: latField, lng: lngField });
+export const placeSchema = pointSchema.extend({
+  accuracy: z.number().min(0).default(0),
+  target: pointSchema.optional().describe('Where the phone took the site or the address to be'),
+});
 export type Place = z.infer<typeof placeSchema>;
 
 /** A position, and when the phone heard it. */
@@ -54,5 +58,7 @@ export function checkPlace(
   if (!place) return 'no_location';
   if (isNearby(place, target)) return null;
   if (overrideNote) return 'override';
+  // The site or the address was moved while the change waited: the worker could not know, and it proves no place.
+  if (place.target && isNearby(place, place.target)) return 'no_location';
   throw refusal('too_far', metresBetween(place, target));
 }

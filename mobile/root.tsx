@@ -8,6 +8,7 @@ import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import regular from '@/assets/fonts/inter-400.ttf';
 import medium from '@/assets/fonts/inter-600.ttf';
 import heavy from '@/assets/fonts/inter-800.ttf';
+import { OverrideSheet } from '@/components/override-sheet';
 import { Trouble } from '@/components/states';
 import { FONTS, PALETTES } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
@@ -25,6 +26,7 @@ function Gate(): ReactElement | null {
   return (
     <NavigationContainer documentTitle={{ enabled: false }}>
       <MainNavigator />
+      <OverrideSheet />
     </NavigationContainer>
   );
 }

@@ -1,4 +1,4 @@
-import { test as base, type BrowserContext, expect, type Page } from '@playwright/test';
+import { test as base, type BrowserContext, type BrowserContextOptions, expect, type Page } from '@playwright/test';
 import { type Account, createAccount } from './account';
 import { installCamera } from './camera';
 import { press, recordVibrations } from './gestures';
@@ -10,7 +10,7 @@ interface Fixtures {
   admin: Account;
   warehouse: Warehouse;
   /** Opens the app on a phone of this person's own, and signs in through its screens. */
-  signIn(person: { phone: string }): Promise<Page>;
+  signIn(person: { phone: string }, options?: BrowserContextOptions): Promise<Page>;
 }
 
 export const test = base.extend<Fixtures>({
@@ -25,8 +25,8 @@ export const test = base.extend<Fixtures>({
   signIn: async ({ browser, server }, provide) => {
     const phones: BrowserContext[] = [];
     const crashes: Error[] = [];
-    await provide(async ({ phone }) => {
-      const context = await browser.newContext();
+    await provide(async ({ phone }, options) => {
+      const context = await browser.newContext(options);
       phones.push(context);
       await context.addInitScript(installCamera);
       await context.addInitScript(recordVibrations);

@@ -43,14 +43,17 @@ export function KeypadSheet({
   onNumber,
   onClose,
 }: Closable & { title: string; least: number; most: number; onNumber(value: number): void }): ReactElement {
-  const [value, setValue] = useState(0);
-  const press = (key: string): void => setValue(key === 'Clear' ? 0 : Number(`${value}${key}`.slice(0, 5)));
+  // Blank is not zero: Set waits for a digit.
+  const [value, setValue] = useState<number>();
+  const press = (key: string): void =>
+    setValue(key === 'Clear' ? undefined : Number(`${value ?? ''}${key}`.slice(0, 5)));
+  const valid = value !== undefined && value >= least && value <= most;
   return (
     <Sheet title={title} onClose={onClose}>
       <Words kind="figure" centred>
-        {value}
+        {value ?? '–'}
       </Words>
-      <Words kind="small" centred tone={value > most ? 'error' : 'muted'}>
+      <Words kind="small" centred tone={(value ?? 0) > most ? 'error' : 'muted'}>
         From {least} to {most}
       </Words>
       {KEYS.map((row) => (
@@ -60,7 +63,7 @@ export function KeypadSheet({
           ))}
         </Across>
       ))}
-      <Button label="Set" disabled={value < least || value > most} onPress={() => onNumber(value)} />
+      <Button label="Set" disabled={!valid} onPress={() => valid && onNumber(value)} />
     </Sheet>
   );
 }

@@ -3,10 +3,11 @@ import { previewIntent } from '@fieldops/domain/changes/plan';
 import { right } from '@fieldops/domain/flows/verdict';
 import { orRefusal, Refusal } from '@fieldops/domain/refusals';
 import { type ReactElement, useState } from 'react';
+import { confirm } from '@/stores/confirm';
 import { FREE_MOVE } from '@/stores/drafts';
 import { announce, inTurn } from '@/stores/flows';
 import { isRecent, keepRecentMove, useRecentMoves } from '@/stores/recent-moves';
-import { currentPhone, usePhone } from '@/stores/session';
+import { usePhone } from '@/stores/session';
 import { Button } from './button';
 import { Sheet } from './sheet';
 import { Trouble } from './states';
@@ -28,7 +29,7 @@ export function UndoButton({ changeId }: { changeId: string | null }): ReactElem
   const undo = (): void => {
     setOpen(false);
     inTurn(key, async () => {
-      await currentPhone().submit(intent, move.siteId, undefined, move);
+      await confirm(intent, move.siteId, undefined, move);
       keepRecentMove({ ...move, undone: true });
       announce(key, right('Undone'));
     });

@@ -9,7 +9,7 @@ import { loadSound } from './sound';
 const PLAY = { right: loadSound(rightSound), warning: loadSound(warningSound), wrong: loadSound(wrongSound) };
 
 /** Only trouble vibrates, so that a buzz always means "look at the screen". A phone without either still shows the verdict. */
-export function signal({ tone }: Verdict): void {
+export function signal({ tone }: Pick<Verdict, 'tone'>): void {
   const buzz = { right: undefined, warning: NotificationFeedbackType.Warning, wrong: NotificationFeedbackType.Error }[
     tone
   ];

@@ -1,5 +1,7 @@
+import type { CountDraft } from '@fieldops/domain/flows/count-flow';
 import type { FreeMoveDraft } from '@fieldops/domain/flows/free-move-flow';
 import type { LineDraft } from '@fieldops/domain/flows/line-flow';
+import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 import { records } from '@/services/storage';
 import { readAll } from '@/services/storage-ports';
@@ -11,7 +13,7 @@ export const FREE_MOVE = 'free-move';
 export interface SavedDraft {
   key: string;
   siteId: string;
-  draft: LineDraft | FreeMoveDraft;
+  draft: LineDraft | FreeMoveDraft | CountDraft;
   /** Chosen ahead, so that a draft whose change was saved just before a crash cannot be posted twice. */
   changeId: string;
 }
@@ -27,17 +29,23 @@ export function freeDraftOf(saved: SavedDraft | undefined): FreeMoveDraft | unde
   return saved && 'sourceId' in saved.draft ? saved.draft : undefined;
 }
 
+export function countDraftOf(saved: SavedDraft | undefined): CountDraft | undefined {
+  return saved && 'counts' in saved.draft ? saved.draft : undefined;
+}
+
 export async function loadDrafts(userId: string, isPosted: (changeId: string) => boolean): Promise<void> {
   prefix = `draft/${userId}/`;
   useDrafts.setState({}, true);
   for (const saved of await readAll<SavedDraft>(records, prefix)) {
-    await keepDraft(saved.key, isPosted(saved.changeId) ? undefined : saved);
+    // A fresh id, so that two browser tabs that open the same draft never share one.
+    await keepDraft(saved.key, isPosted(saved.changeId) ? undefined : { ...saved, changeId: randomUUID() });
   }
 }
 
 export async function keepDraft(key: string, saved: SavedDraft | undefined): Promise<void> {
   useDrafts.setState({ [key]: saved });
-  const written = saved ? records.write(prefix + key, JSON.stringify(saved)) : records.remove(prefix + key);
-  // A draft is a convenience: if it cannot be written, the worker scans again after a restart.
-  await written.catch(() => undefined);
+  const record = prefix + key;
+  const written = saved ? records.write(record, JSON.stringify(saved)) : records.remove(record);
+  // If it cannot be written, the worker scans again after a restart. An older one would invite the same move twice.
+  await written.catch(() => records.remove(record)).catch(() => undefined);
 }

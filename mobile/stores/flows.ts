@@ -1,6 +1,15 @@
 import { type Intent, taskIdOf } from '@fieldops/domain/changes/change';
 import { transfersOf } from '@fieldops/domain/changes/describe';
 import {
+  type CountDraft,
+  type CountEvent,
+  type CountFacts,
+  type CountRow,
+  countRows,
+  NO_COUNT,
+  stepCount,
+} from '@fieldops/domain/flows/count-flow';
+import {
   type FloorFacts,
   type FreeMoveDraft,
   type FreeMoveEvent,
@@ -20,18 +29,26 @@ import { isHeld } from '@fieldops/domain/tasks/states';
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 import { signal } from '@/services/feedback';
-import { FREE_MOVE, freeDraftOf, keepDraft, lineDraftOf, type SavedDraft, useDrafts } from './drafts';
+import { confirm } from './confirm';
+import { countDraftOf, FREE_MOVE, freeDraftOf, keepDraft, lineDraftOf, type SavedDraft, useDrafts } from './drafts';
 import { keepRecentMove } from './recent-moves';
-import { currentPhone, usePhone } from './session';
+import { usePhone } from './session';
 
 export interface Posted {
   changeId: string;
   title: string;
   intent: Intent;
+  /** For a count: its rows as they were submitted. */
+  counted?: CountRow[];
+}
+
+export interface LastStep {
+  verdict?: Verdict;
+  posted?: Posted;
 }
 
 /** What the last step said, for the screen of the flow that it belongs to. */
-export const useLastStep = create<{ key?: string; verdict?: Verdict; posted?: Posted }>(() => ({}));
+export const useLastStep = create<LastStep & { key?: string }>(() => ({}));
 
 export function announce(key: string, verdict?: Verdict, posted?: Posted): void {
   if (verdict) signal(verdict);
@@ -43,6 +60,11 @@ const NOT_SAVED: Verdict = {
   title: 'Not saved',
   detail: 'This phone could not store it. Free some space, then try again.',
 };
+const NOT_CONFIRMED: Verdict = {
+  tone: 'warning',
+  title: 'Not confirmed',
+  detail: 'Do the last step again when you are nearer, or have an override note.',
+};
 let turn = Promise.resolve();
 
 /** Scans can come faster than the disk: each waits for the state that the one before leaves. */
@@ -50,35 +72,48 @@ export function inTurn(key: string, work: () => Promise<void> | void): void {
   turn = turn.then(work).catch(() => announce(key, NOT_SAVED));
 }
 
-/** The change is on disk before the screen says that it is done. */
+/** The change is on disk before the screen says that it is done. If the worker backs out, the draft stays as it was. */
 export async function commitStep(
   key: string,
   facts: FloorFacts,
   { draft, verdict, intent }: Step<SavedDraft['draft']>,
+  counted?: CountRow[],
 ): Promise<void> {
   const siteId = facts.site.id;
   const changeId = useDrafts.getState()[key]?.changeId ?? randomUUID();
   if (intent) {
-    await currentPhone().submit(intent, siteId, changeId);
+    if (!(await confirm(intent, siteId, changeId))) return announce(key, NOT_CONFIRMED);
     const [transfers, lineId] = [transfersOf(intent), intent.kind === 'line' ? intent.lineId : null];
     const move = { changeId, siteId, transfers, lineId, taskId: taskIdOf(intent), actorId: facts.actor.id };
     if (transfers.length > 0) keepRecentMove({ ...move, at: Date.now(), undone: false });
   }
-  const spent = intent && 'qty' in draft && draft.qty === 0;
+  const spent = intent && ('counts' in draft || ('qty' in draft && draft.qty === 0));
   const kept = keepDraft(key, spent ? undefined : { key, siteId, draft, changeId: intent ? randomUUID() : changeId });
-  announce(key, verdict, intent && verdict && { changeId, intent, title: verdict.title });
+  announce(key, verdict, intent && verdict && { changeId, intent, title: verdict.title, counted });
   await kept;
 }
 
-export function standingLine(taskId: string): { facts?: FloorFacts & LineFacts; draft: LineDraft | null } {
+function taskFacts(taskId: string): (FloorFacts & LineFacts) | undefined {
   const { present } = usePhone.getState();
   const task = present?.tasks.find(({ id }) => id === taskId);
   const facts = task && present?.factsFor(task.siteId, taskId);
-  if (!task || !facts) return { draft: null };
+  return task && facts && { ...facts, task };
+}
+
+/** A task starts with its first right scan. */
+async function startByScan({ task }: LineFacts, event: LineEvent | CountEvent, step: Step<unknown>): Promise<void> {
+  if (task.status !== 'assigned' || event.type !== 'scan' || step.verdict?.tone === 'wrong' || step.intent) return;
+  await confirm({ kind: 'status', taskId: task.id, to: 'in_progress' }, task.siteId);
+}
+
+export function standingLine(taskId: string): { facts?: FloorFacts & LineFacts; draft: LineDraft | null } {
+  const facts = taskFacts(taskId);
+  if (!facts) return { draft: null };
+  const { task } = facts;
   const saved = lineDraftOf(useDrafts.getState()[taskId]);
   // Goods in hand for a line that is gone must be put back before anything else.
   const stranded = saved && !lineOf(saved, task) && inHand(saved).length > 0;
-  return { facts: { ...facts, task }, draft: isHeld(task.status) && !stranded ? resumeLine(task, saved) : null };
+  return { facts, draft: isHeld(task.status) && !stranded ? resumeLine(task, saved) : null };
 }
 
 export function sendToLine(taskId: string, event: LineEvent): void {
@@ -87,10 +122,23 @@ export function sendToLine(taskId: string, event: LineEvent): void {
     if (!facts || !draft) return;
     const step = stepLine(draft, event, facts);
     await commitStep(taskId, facts, step);
-    const firstRightScan = event.type === 'scan' && step.verdict?.tone !== 'wrong' && !step.intent;
-    if (firstRightScan && facts.task.status === 'assigned') {
-      await currentPhone().submit({ kind: 'status', taskId, to: 'in_progress' }, facts.site.id);
-    }
+    await startByScan(facts, event, step);
+  });
+}
+
+export function standingCount(taskId: string): { facts?: FloorFacts & CountFacts; draft: CountDraft } {
+  return { facts: taskFacts(taskId), draft: countDraftOf(useDrafts.getState()[taskId]) ?? NO_COUNT };
+}
+
+export function sendToCount(taskId: string, event: CountEvent): void {
+  inTurn(taskId, async () => {
+    const { facts, draft } = standingCount(taskId);
+    if (!facts || !isHeld(facts.task.status)) return;
+    const step = stepCount(draft, event, facts);
+    // A second tap on Submit changes nothing, and leaves the variances on show.
+    if (step.draft === draft) return;
+    await commitStep(taskId, facts, step, countRows(draft, facts.stock));
+    await startByScan(facts, event, step);
   });
 }
 

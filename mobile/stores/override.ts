@@ -1,5 +1,6 @@
 import type { Override } from '@fieldops/domain/changes/overrides';
 import { create } from 'zustand';
+import { signal } from '@/services/feedback';
 import { records } from '@/services/storage';
 import { readJson } from '@/services/storage-ports';
 
@@ -41,6 +42,7 @@ export function withdrawQuestion(): void {
 /** Gives the note, or undefined if the worker backs out. */
 export function askForOverride(about: Omit<OverrideQuestion, 'answer'>): Promise<string | undefined> {
   withdrawQuestion();
+  signal({ tone: 'warning' });
   return new Promise((resolve) => {
     const answer = (note: string | undefined): void => {
       useOverrideQuestion.setState({}, true);

@@ -1,5 +1,6 @@
 import type { Endpoint } from '@fieldops/domain/api/endpoint';
 import { peopleApi, type Session } from '@fieldops/domain/api/people';
+import { syncApi } from '@fieldops/domain/api/sync';
 import { QueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { AppState } from 'react-native';
@@ -9,6 +10,7 @@ import { watchServer } from '@/services/live';
 import { files, photos, records, secrets } from '@/services/storage';
 import { readJson } from '@/services/storage-ports';
 import { loadDrafts } from './drafts';
+import { loadOverrides, withdrawQuestion } from './override';
 import { Phone, type PhoneState } from './phone';
 import { followPlace } from './place';
 import { loadRecentMoves } from './recent-moves';
@@ -19,6 +21,7 @@ interface Credentials {
   serverUrl: string;
   token: string;
   userId: string;
+  demo?: boolean;
 }
 
 const KEY = 'session';
@@ -36,6 +39,10 @@ export const queryClient = new QueryClient({
 export function currentPhone(): Phone {
   if (!open) throw new Error('Nobody is signed in');
   return open.phone;
+}
+
+export function isDemo(): boolean {
+  return open?.credentials.demo ?? false;
 }
 
 export async function ask<Spec extends Endpoint>(spec: Spec, input?: CallInput<Spec>): Promise<Reply<Spec>> {
@@ -65,7 +72,7 @@ async function resume(credentials: Credentials): Promise<void> {
     onPulled: () => void queryClient.invalidateQueries(undefined, { cancelRefetch: false }),
     onSignedOut: endSession,
   });
-  await Promise.all([phone.load(), loadRecentMoves(userId)]);
+  await Promise.all([phone.load(), loadRecentMoves(userId), loadOverrides(userId)]);
   await loadDrafts(userId, (id) => usePhone.getState().entries.some(({ change }) => change.id === id));
   const stopWatching = watchServer(serverUrl, token, refreshAll);
   const foreground = AppState.addEventListener('change', (state) => state === 'active' && refreshAll());
@@ -89,7 +96,8 @@ export async function startApp(): Promise<void> {
 
 export async function beginSession({ token, user }: Session): Promise<void> {
   await closing;
-  const credentials = { serverUrl: usePreferences.getState().serverUrl, token, userId: user.id };
+  const health = await ask(syncApi.health).catch(() => undefined);
+  const credentials = { serverUrl: usePreferences.getState().serverUrl, token, userId: user.id, demo: health?.demo };
   await secrets.write(KEY, JSON.stringify(credentials));
   await resume(credentials);
 }
@@ -99,6 +107,7 @@ function endSession(notice?: string): void {
   const { phone, stop } = open;
   open = undefined;
   stop();
+  withdrawQuestion();
   closing = Promise.allSettled([secrets.remove(KEY), phone.close()]);
   useSession.setState({ status: 'signed-out', notice });
   usePhone.setState({ entries: [] }, true);

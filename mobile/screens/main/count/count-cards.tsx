@@ -1,10 +1,10 @@
 import { type CountRow, varianceWords } from '@fieldops/domain/flows/count-flow';
 import { pendingLines, type Task } from '@fieldops/domain/tasks/task';
 import type { ReactElement } from 'react';
-import { Across, Card, Pill, Row } from '@/components/card';
+import { Card, Pill, Row } from '@/components/card';
+import { ChangeCard } from '@/components/change-card';
 import { Words } from '@/components/words';
-import { usePhone } from '@/stores/session';
-import type { SubmittedCount } from './use-count-flow';
+import type { Posted } from '@/stores/flows';
 
 export function BinsToCount({ task }: { task: Task }): ReactElement {
   return (
@@ -42,31 +42,14 @@ export function OpenBin({ code, rows, onItem }: OpenBinProps): ReactElement {
   );
 }
 
-export function Variances({ count: { changeId, binCode, rows } }: { count: SubmittedCount }): ReactElement {
-  const entry = usePhone((state) => state.entries.find(({ change }) => change.id === changeId));
-  if (entry?.state === 'refused')
-    return (
-      <Card>
-        <Row icon="close-circle" tone="error" title="Refused by the server" detail={entry.cause} />
-      </Card>
-    );
-  const waiting = entry !== undefined && entry.state !== 'sent';
+export function Variances({ posted: { changeId, title, counted: rows = [] } }: { posted: Posted }): ReactElement {
   const differs = rows.some(({ counted, onRecord }) => counted !== onRecord);
   return (
-    <Card>
-      <Row
-        icon="checkmark-circle"
-        tone="good"
-        title={`Counted ${binCode}`}
-        detail={differs ? 'Stock changes once a supervisor approves.' : undefined}
-      >
-        <Across wrap>
-          <Pill
-            tone={waiting ? 'warning' : 'good'}
-            label={waiting ? 'Saved on this phone · waiting to send' : 'Recorded'}
-          />
-        </Across>
-      </Row>
+    <ChangeCard
+      changeId={changeId}
+      title={title}
+      detail={differs ? 'Stock changes once a supervisor approves.' : undefined}
+    >
       {rows.map(({ itemId, name, counted, onRecord }) => (
         <Row
           key={itemId}
@@ -77,6 +60,6 @@ export function Variances({ count: { changeId, binCode, rows } }: { count: Submi
           }
         />
       ))}
-    </Card>
+    </ChangeCard>
   );
 }

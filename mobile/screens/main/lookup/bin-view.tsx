@@ -8,24 +8,21 @@ import {
   promptForFreeMove,
   stepFreeMove,
 } from '@fieldops/domain/flows/free-move-flow';
-import { mayType } from '@fieldops/domain/flows/verdict';
-import { MISSES_BEFORE_TYPING } from '@fieldops/domain/limits';
 import { binAtSite } from '@fieldops/domain/stock/transfers';
-import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { Button } from '@/components/button';
 import { Across } from '@/components/card';
 import { PrintLabelsButton } from '@/components/print-labels-button';
-import { HardwareScanner } from '@/components/scanner/hardware-scanner';
+import { KeypadSheet } from '@/components/scan-sheets';
 import { NextStep } from '@/components/scanner/next-step';
-import { Viewfinder } from '@/components/scanner/viewfinder';
 import { Screen } from '@/components/screen';
 import { Sheet } from '@/components/sheet';
 import { Words } from '@/components/words';
+import { useScanInput } from '@/hooks/use-scan-input';
 import { FREE_MOVE } from '@/stores/drafts';
 import { advanceFreeMove, inTurn, useLastStep } from '@/stores/flows';
+import { useOverrideQuestion } from '@/stores/override';
 import { PostedCard } from '../move/line-cards';
-import { KeypadSheet, TypeCodeSheet } from '@/components/scan-sheets';
 import { BinContents, BinHistory } from './bin-details';
 import { CarriedCard } from './carried-card';
 
@@ -39,15 +36,15 @@ export function BinView({
   draft: FreeMoveDraft;
   onBack(): void;
 }): ReactElement {
-  const [sheet, setSheet] = useState<'type' | 'quantity'>();
-  const [noCamera, setNoCamera] = useState(false);
-  const [last, focused] = [useLastStep(), useIsFocused()];
+  const [keypad, setKeypad] = useState(false);
+  const overriding = useOverrideQuestion((state) => !!state.question);
+  const last = useLastStep();
   const { verdict, posted } = last.key === FREE_MOVE ? last : {};
   const { stock: floor, site } = facts;
   const bin = binAtSite(floor, draft.sourceId);
   const [active] = draft.carried;
 
-  const close = (): void => setSheet(undefined);
+  const close = (): void => setKeypad(false);
   const send = (event: FreeMoveEvent): void => {
     close();
     inTurn(FREE_MOVE, () => advanceFreeMove(event));
@@ -57,18 +54,21 @@ export function BinView({
     scan: readBarcode(code, floor.index),
     typed,
   });
-  const typing = noCamera || mayType(draft);
-  const cannotScan = (): void => {
-    if (!typing) send({ type: 'cannot-scan' });
-    if (typing || draft.misses + 1 >= MISSES_BEFORE_TYPING) setSheet('type');
-  };
+  const { scanner, typeButton } = useScanInput({
+    misses: draft.misses,
+    tone: verdict?.tone,
+    covered: keypad,
+    wants: (code) => stepFreeMove(draft, scanOf(code), facts).verdict?.tone !== 'wrong',
+    onCode: (code, typed) => send(scanOf(code, typed)),
+    onCannotScan: () => send({ type: 'cannot-scan' }),
+  });
   const take = (itemId: string): void =>
     send({ type: 'quantity', itemId, qty: draft.carried.find((load) => load.itemId === itemId)?.qty ?? 1 });
   const footer = (
     <>
       <NextStep prompt={promptForFreeMove(draft, floor)} verdict={verdict} />
       <Across>
-        <Button grow kind="plain" label={typing ? 'Type the code' : "Can't scan"} onPress={cannotScan} />
+        {typeButton}
         {active ? (
           <Button grow kind="plain" label="Put back" onPress={() => send({ type: 'put-back' })} />
         ) : (
@@ -85,15 +85,7 @@ export function BinView({
   );
   return (
     <Screen title={`Bin ${bin.code}`} subtitle={site.name} onBack={onBack} footer={footer}>
-      {focused && (
-        <Viewfinder
-          tone={verdict?.tone}
-          wants={(code) => !sheet && stepFreeMove(draft, scanOf(code), facts).verdict?.tone !== 'wrong'}
-          take={(code) => sheet || send(scanOf(code))}
-          onDenied={setNoCamera}
-        />
-      )}
-      {focused && sheet !== 'type' && <HardwareScanner onCode={(code) => send(scanOf(code))} />}
+      {scanner}
       {posted && <PostedCard posted={posted} />}
       {active && (
         <CarriedCard
@@ -102,14 +94,13 @@ export function BinView({
           active={active}
           floor={floor}
           onQuantity={(qty) => send({ type: 'quantity', itemId: active.itemId, qty })}
-          onKeypad={() => setSheet('quantity')}
+          onKeypad={() => setKeypad(true)}
         />
       )}
       <BinContents bin={bin} floor={floor} onItem={take} />
       <BinHistory binId={bin.id} />
       <PrintLabelsButton label="Print label" siteId={site.id} locationId={bin.id} />
-      {sheet === 'type' && <TypeCodeSheet onCode={(code) => send(scanOf(code, true))} onClose={close} />}
-      {sheet === 'quantity' && active && (
+      {keypad && active && (
         <KeypadSheet
           title="Quantity"
           least={1}
@@ -118,7 +109,7 @@ export function BinView({
           onClose={close}
         />
       )}
-      {draft.heldDestinationId && (
+      {draft.heldDestinationId && !overriding && (
         <Sheet title="This stock is promised" onClose={() => send({ type: 'take-promised', confirmed: false })}>
           <Words>{describeClaims(brokenClaims(draft, floor))}. That work will come up short.</Words>
           <Button label="Move it anyway" onPress={() => send({ type: 'take-promised', confirmed: true })} />

@@ -7,9 +7,9 @@ import { Button } from '@/components/button';
 import { Across, Card, Pill, Row } from '@/components/card';
 import { Stepper } from '@/components/stepper';
 import { Words } from '@/components/words';
+import { confirm } from '@/stores/confirm';
 import { FREE_MOVE } from '@/stores/drafts';
 import { inTurn } from '@/stores/flows';
-import { currentPhone } from '@/stores/session';
 
 interface CarriedProps {
   draft: FreeMoveDraft;
@@ -35,7 +35,7 @@ export function CarriedCard({
   const suggested = suggestBins(floor, { itemId, units: totalUnits(carried), nearId: sourceId, exceptIds: [sourceId] });
   const report = (): void =>
     inTurn(FREE_MOVE, async () => {
-      await currentPhone().submit({ kind: 'shortfall', locationId: sourceId, itemId }, floor.siteId);
+      await confirm({ kind: 'shortfall', locationId: sourceId, itemId }, floor.siteId);
       setReported(true);
     });
   return (

@@ -1,19 +1,16 @@
-import { MISSES_BEFORE_TYPING, PAGE_SIZE } from '@fieldops/domain/limits';
-import { useIsFocused } from '@react-navigation/native';
+import { PAGE_SIZE } from '@fieldops/domain/limits';
 import { type ReactElement, useEffect, useState } from 'react';
-import { Button, Choices } from '@/components/button';
-import { Card, Row } from '@/components/card';
-import { HardwareScanner } from '@/components/scanner/hardware-scanner';
+import { Choices } from '@/components/button';
+import { Across, Card, Row } from '@/components/card';
 import { NextStep } from '@/components/scanner/next-step';
-import { Viewfinder } from '@/components/scanner/viewfinder';
 import { Screen } from '@/components/screen';
 import { Words } from '@/components/words';
 import type { RouteProps } from '@/constants/routes';
 import { useScanAnything } from '@/hooks/use-scan-anything';
+import { useScanInput } from '@/hooks/use-scan-input';
 import { useSite } from '@/hooks/use-site';
 import { FREE_MOVE, keepDraft, useDrafts } from '@/stores/drafts';
 import { standingFreeMove, useLastStep } from '@/stores/flows';
-import { TypeCodeSheet } from '@/components/scan-sheets';
 import { BinView } from './bin-view';
 
 const PROMPT = { title: 'Scan a bin or an item', detail: 'See its stock, or move it now' };
@@ -28,10 +25,17 @@ export function LookupScreen({ route, navigation }: RouteProps<'Lookup'>): React
   const { facts, read, scan, openBin } = useScanAnything();
   const { site, sites, chooseSite } = useSite();
   const [misses, setMisses] = useState(0);
-  const [typing, setTyping] = useState(false);
-  const [noCamera, setNoCamera] = useState(false);
   const verdict = useLastStep((state) => (state.key === FREE_MOVE ? state.verdict : undefined));
-  const focused = useIsFocused();
+  const { scanner, typeButton } = useScanInput({
+    misses,
+    tone: verdict?.tone,
+    wants: (code) => read(code).kind !== 'unknown',
+    onCode: (code, typed) => {
+      setMisses(read(code).kind === 'unknown' ? misses + 1 : 0);
+      scan(code, typed);
+    },
+    onCannotScan: () => setMisses(misses + 1),
+  });
   useDrafts((state) => state[FREE_MOVE]);
   useEffect(() => leave, []);
   const standing = standingFreeMove();
@@ -39,36 +43,15 @@ export function LookupScreen({ route, navigation }: RouteProps<'Lookup'>): React
 
   const item = facts?.stock.item(route.params.itemId ?? '');
   const places = (item && facts?.stock.whereabouts(item.id)) ?? [];
-  const take = (code: string, typed?: boolean): void => {
-    setTyping(false);
-    setMisses(read(code).kind === 'unknown' ? misses + 1 : 0);
-    scan(code, typed);
-  };
-  const cannotScan = (): void => {
-    setMisses(misses + 1);
-    setTyping(noCamera || misses + 1 >= MISSES_BEFORE_TYPING);
-  };
   const footer = (
     <>
       <NextStep prompt={misses === 1 ? { title: 'Try once more', detail: PROMPT.title } : PROMPT} verdict={verdict} />
-      <Button
-        kind="plain"
-        label={noCamera || misses >= MISSES_BEFORE_TYPING ? 'Type the code' : "Can't scan"}
-        onPress={cannotScan}
-      />
+      <Across>{typeButton}</Across>
     </>
   );
   return (
     <Screen title={item?.name ?? 'Look up'} subtitle={site?.name} onBack={navigation.goBack} footer={footer}>
-      {focused && (
-        <Viewfinder
-          tone={verdict?.tone}
-          wants={(code) => read(code).kind !== 'unknown'}
-          take={take}
-          onDenied={setNoCamera}
-        />
-      )}
-      {focused && !typing && <HardwareScanner onCode={take} />}
+      {scanner}
       {sites.length > 1 && (
         <Choices
           label="Site"
@@ -91,7 +74,6 @@ export function LookupScreen({ route, navigation }: RouteProps<'Lookup'>): React
           ))}
         </Card>
       )}
-      {typing && <TypeCodeSheet onCode={(code) => take(code, true)} onClose={() => setTyping(false)} />}
     </Screen>
   );
 }

@@ -7,13 +7,13 @@ import { goods } from '@fieldops/domain/words';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Across, Card, Pill, Row } from '@/components/card';
+import { ChangeCard } from '@/components/change-card';
 import { Icon, IconTile } from '@/components/icon';
 import { Stepper } from '@/components/stepper';
 import { UndoButton } from '@/components/undo-button';
 import { Words } from '@/components/words';
 import { useColors } from '@/hooks/use-colors';
 import type { Posted } from '@/stores/flows';
-import { usePhone } from '@/stores/session';
 
 const CENTRED = { alignItems: 'center', paddingVertical: 24, borderRadius: 20 } as const;
 
@@ -126,31 +126,11 @@ export function OpenLine({ line, draft, floor, picking, onQuantity, onKeypad }: 
 }
 
 export function PostedCard({ posted, floor }: { posted: Posted; floor?: Floor }): ReactElement {
-  const entry = usePhone((state) => state.entries.find(({ change }) => change.id === posted.changeId));
-  const { itemId = '', fromLocationId, toLocationId, qty = 0 } = posted.intent.kind === 'line' ? posted.intent : {};
+  const { changeId, title, intent } = posted;
+  const { itemId = '', fromLocationId, toLocationId, qty = 0 } = intent.kind === 'line' ? intent : {};
   const now = (onHand: number): string => `now ${onHand}`;
-  if (entry?.state === 'refused')
-    return (
-      <Card>
-        <Row icon="close-circle" tone="error" title="Refused by the server" detail={entry.cause} />
-      </Card>
-    );
-  const waiting = entry !== undefined && entry.state !== 'sent';
-  return (
-    <>
-      <Card>
-        <Row icon="checkmark-circle" tone="good" title={posted.title} end={<UndoButton changeId={posted.changeId} />}>
-          <Across wrap>
-            <Pill
-              tone={waiting ? 'warning' : 'good'}
-              label={waiting ? 'Saved on this phone · waiting to send' : 'Recorded'}
-            />
-          </Across>
-        </Row>
-      </Card>
-      {floor && qty > 0 && (
-        <RouteCard from={endOf(floor, fromLocationId, itemId, now)} to={endOf(floor, toLocationId, itemId, now)} />
-      )}
-    </>
+  const levels = floor && qty > 0 && (
+    <RouteCard from={endOf(floor, fromLocationId, itemId, now)} to={endOf(floor, toLocationId, itemId, now)} />
   );
+  return <ChangeCard changeId={changeId} title={title} end={<UndoButton changeId={changeId} />} below={levels} />;
 }

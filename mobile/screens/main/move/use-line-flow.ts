@@ -1,15 +1,13 @@
 import { readBarcode } from '@fieldops/domain/barcode/reader';
 import { type LineEvent, stepLine } from '@fieldops/domain/flows/line-flow';
-import type { Verdict } from '@fieldops/domain/flows/verdict';
 import { isHeld } from '@fieldops/domain/tasks/states';
-import { useEffect } from 'react';
+import { useLastStepOf } from '@/hooks/use-last-step';
+import { confirm } from '@/stores/confirm';
 import { useDrafts } from '@/stores/drafts';
-import { inTurn, type Posted, sendToLine, standingLine, useLastStep } from '@/stores/flows';
-import { currentPhone, usePhone } from '@/stores/session';
+import { inTurn, type LastStep, sendToLine, standingLine } from '@/stores/flows';
+import { usePhone } from '@/stores/session';
 
-export interface LineFlow extends ReturnType<typeof standingLine> {
-  verdict?: Verdict;
-  posted?: Posted;
+export interface LineFlow extends ReturnType<typeof standingLine>, LastStep {
   send(event: LineEvent): void;
   scan(code: string, typed?: boolean): void;
   wants(code: string): boolean;
@@ -19,8 +17,6 @@ export interface LineFlow extends ReturnType<typeof standingLine> {
 export function useLineFlow(taskId: string): LineFlow {
   usePhone((state) => state.present);
   useDrafts((state) => state[taskId]);
-  const last = useLastStep();
-  useEffect(() => () => useLastStep.setState((state) => (state.key === taskId ? {} : state), true), [taskId]);
   const { facts, draft } = standingLine(taskId);
   const scanOf = (code: string, typed: boolean): LineEvent => ({
     type: 'scan',
@@ -30,7 +26,7 @@ export function useLineFlow(taskId: string): LineFlow {
   return {
     facts,
     draft,
-    ...(last.key === taskId && last),
+    ...useLastStepOf(taskId),
     send: (event) => sendToLine(taskId, event),
     scan: (code, typed = false) => sendToLine(taskId, scanOf(code, typed)),
     wants: (code) => !!facts && !!draft && stepLine(draft, scanOf(code, false), facts).verdict?.tone !== 'wrong',
@@ -38,7 +34,7 @@ export function useLineFlow(taskId: string): LineFlow {
       inTurn(taskId, async () => {
         const task = standingLine(taskId).facts?.task;
         if (!task || !isHeld(task.status)) return;
-        await currentPhone().submit({ kind: 'status', taskId, to: 'completed' }, task.siteId);
+        await confirm({ kind: 'status', taskId, to: 'completed' }, task.siteId);
       }),
   };
 }

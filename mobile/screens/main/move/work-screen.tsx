@@ -1,26 +1,22 @@
 import { type LineEvent, lineOf, mostFor, promptFor } from '@fieldops/domain/flows/line-flow';
-import { mayType } from '@fieldops/domain/flows/verdict';
-import { MISSES_BEFORE_TYPING } from '@fieldops/domain/limits';
 import { refusal } from '@fieldops/domain/refusals';
 import { isHeld } from '@fieldops/domain/tasks/states';
 import { pendingLines, remainingQty, STATUS_WORDS, TASK_TYPES } from '@fieldops/domain/tasks/task';
-import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/button';
 import { Across } from '@/components/card';
 import { PutBackNotices } from '@/components/put-back-notices';
-import { HardwareScanner } from '@/components/scanner/hardware-scanner';
+import { KeypadSheet, ShortSheet } from '@/components/scan-sheets';
 import { HomeScanner } from '@/components/scanner/home-scanner';
 import { NextStep } from '@/components/scanner/next-step';
-import { Viewfinder } from '@/components/scanner/viewfinder';
 import { Screen } from '@/components/screen';
 import { Empty, Trouble } from '@/components/states';
 import type { RouteProps } from '@/constants/routes';
 import { useColors } from '@/hooks/use-colors';
+import { useScanInput } from '@/hooks/use-scan-input';
 import { usePhone } from '@/stores/session';
 import { LockedCard, OpenLine, PostedCard } from './line-cards';
-import { KeypadSheet, ShortSheet, TypeCodeSheet } from '@/components/scan-sheets';
 import { SampleLabels } from './sample-labels';
 import { type LineFlow, useLineFlow } from './use-line-flow';
 
@@ -62,15 +58,9 @@ function Finished({ flow, taskId, onBack }: { flow: LineFlow; taskId: string; on
 /** A move, putaway or pick, one line at a time. */
 export function WorkScreen({ route, navigation }: RouteProps<'Work'>): ReactElement {
   const flow = useLineFlow(route.params.taskId);
-  const [sheet, setSheet] = useState<'type' | 'quantity' | 'short' | 'full'>();
-  const [noCamera, setNoCamera] = useState(false);
-  const [colors, focused] = [useColors(), useIsFocused()];
+  const [sheet, setSheet] = useState<'quantity' | 'short' | 'full'>();
+  const colors = useColors();
   const { facts, draft, verdict, posted } = flow;
-  const line = facts && draft && lineOf(draft, facts.task);
-  if (!facts || !draft || !line)
-    return <Finished flow={flow} taskId={route.params.taskId} onBack={navigation.goBack} />;
-
-  const { task, stock } = facts;
   const close = (): void => setSheet(undefined);
   const send = (event: LineEvent): void => {
     close();
@@ -80,19 +70,25 @@ export function WorkScreen({ route, navigation }: RouteProps<'Work'>): ReactElem
     close();
     flow.scan(code, typed);
   };
-  const typing = noCamera || mayType(draft);
-  const cannotScan = (): void => {
-    if (!typing) flow.send({ type: 'cannot-scan' });
-    if (typing || draft.misses + 1 >= MISSES_BEFORE_TYPING) setSheet('type');
-  };
+  const { scanner, typeButton } = useScanInput({
+    misses: draft?.misses ?? 0,
+    tone: verdict?.tone,
+    covered: !!sheet,
+    wants: flow.wants,
+    onCode: scan,
+    onCannotScan: () => send({ type: 'cannot-scan' }),
+  });
+  const line = facts && draft && lineOf(draft, facts.task);
+  if (!facts || !draft || !line)
+    return <Finished flow={flow} taskId={route.params.taskId} onBack={navigation.goBack} />;
+
+  const { task, stock } = facts;
   const footer = (
     <>
       <NextStep prompt={promptFor(draft, line)} verdict={verdict} />
       {draft.stage === 'confirm' && <Button label="Confirm" onPress={() => send({ type: 'confirm' })} />}
       <Across>
-        {draft.stage !== 'confirm' && (
-          <Button grow kind="plain" label={typing ? 'Type the code' : "Can't scan"} onPress={cannotScan} />
-        )}
+        {draft.stage !== 'confirm' && typeButton}
         {draft.qty < remainingQty(line) && <Button grow kind="plain" label="Short" onPress={() => setSheet('short')} />}
         {draft.stage === 'destination' && (
           <Button grow kind="plain" label="Bin is full" onPress={() => setSheet('full')} />
@@ -116,15 +112,7 @@ export function WorkScreen({ route, navigation }: RouteProps<'Work'>): ReactElem
           }}
         />
       </View>
-      {focused && (
-        <Viewfinder
-          tone={verdict?.tone}
-          wants={(code) => !sheet && flow.wants(code)}
-          take={(code) => sheet || scan(code)}
-          onDenied={setNoCamera}
-        />
-      )}
-      {focused && sheet !== 'type' && <HardwareScanner onCode={scan} />}
+      {scanner}
       {posted && <PostedCard posted={posted} />}
       {draft.stage === 'source' ? (
         <LockedCard line={line} />
@@ -139,7 +127,6 @@ export function WorkScreen({ route, navigation }: RouteProps<'Work'>): ReactElem
         />
       )}
       <SampleLabels line={line} draft={draft} floor={stock} onCode={scan} />
-      {sheet === 'type' && <TypeCodeSheet onCode={(code) => scan(code, true)} onClose={close} />}
       {sheet === 'quantity' && (
         <KeypadSheet
           title="Quantity"
