@@ -84,7 +84,14 @@ function checkScans(change: ChangeOf<'line'>, line: TaskLine, type: TaskType): v
   }
 }
 
-/** Credits units to a line. A move task completes with its last line. */
+/** A move or a count completes with its last line; the other types wait for the worker's word. */
+export function completedIfDone(progress: Progress): Progress {
+  const { task } = progress;
+  const endsItself = task.type === 'move' || task.type === 'reconcile';
+  const done = endsItself && task.status === 'in_progress' && pendingLines(task).length === 0;
+  return done ? noted(progress, null, 'completed') : progress;
+}
+
 export function creditLine(
   progress: Progress,
   line: TaskLine,
@@ -100,8 +107,7 @@ export function creditLine(
     { ...progress, task },
     short ? `${what} (${line.expectedQty - doneQty} short: ${shortReason})` : what,
   );
-  const finished = task.type === 'move' && task.status === 'in_progress' && pendingLines(task).length === 0;
-  return finished ? noted(credited, null, 'completed') : credited;
+  return completedIfDone(credited);
 }
 
 export function planLine(change: ChangeOf<'line'>, task: Task, stock: StockView): Effects {
@@ -142,7 +148,7 @@ export function planCounts(change: ChangeOf<'counts'>, task: Task, stock: StockV
     { ...progress, task: withLines(progress.task, finished) },
     markTyped(`Counted ${plural(finished.length, 'bin')}`, change),
   );
-  return { transfers: [], ...(pendingLines(next.task).length === 0 ? noted(next, null, 'completed') : next) };
+  return { transfers: [], ...completedIfDone(next) };
 }
 
 export function planArrival(task: Task, at: number): Effects {

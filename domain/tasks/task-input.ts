@@ -35,6 +35,8 @@ const MISSING: Record<LineField, string> = {
   expectedQty: 'Enter a quantity of 1 or more',
 };
 
+export const ALREADY_ON_TASK = 'This is already on the task';
+
 export const deliveryCodeField = z.string().regex(/^\d{4}$/, 'Use 4 digits');
 
 export const taskFieldsSchema = z.object({
@@ -57,7 +59,8 @@ export const taskInputSchema = taskFieldsSchema.superRefine((task, context) => {
     context.addIssue({ code: 'custom', message, path });
   const { required, optional } = LINE_FIELDS[task.type];
   const lines = task.lines ?? [];
-  if (lines.length === 0 && task.type !== 'delivery') complain('Add at least one line', 'lines');
+  if (lines.length === 0 && task.type !== 'delivery')
+    complain(task.type === 'pickup' ? 'Add at least one package' : 'Add at least one line', 'lines');
 
   const named = new Set<string>();
   lines.forEach((line, index) => {
@@ -68,7 +71,7 @@ export const taskInputSchema = taskFieldsSchema.superRefine((task, context) => {
     }
     const [onlyField] = required;
     const subject = required.length === 1 && (line.fromLocationId ?? barcodeKey(line.packageBarcode ?? ''));
-    if (subject && onlyField && named.has(subject)) complain('This is already on the task', 'lines', index, onlyField);
+    if (subject && onlyField && named.has(subject)) complain(ALREADY_ON_TASK, 'lines', index, onlyField);
     if (subject) named.add(subject);
   });
 

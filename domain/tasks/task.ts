@@ -110,6 +110,11 @@ export function remainingQty(line: TaskLine): number {
   return line.state === 'pending' ? line.expectedQty - line.doneQty : 0;
 }
 
+/** A line with work on it stays on its task, as it is. */
+export function hasWork(line: TaskLine): boolean {
+  return line.doneQty > 0 || line.state !== 'pending';
+}
+
 export function pendingLines(task: Task): TaskLine[] {
   return task.lines.filter((line) => line.state === 'pending');
 }

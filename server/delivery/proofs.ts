@@ -27,10 +27,15 @@ export async function checkProof(tx: Tx, change: Change): Promise<Refusal | unde
       return refusal('wrong_code', MAX_CODE_TRIES - otpTries - 1);
     }
   }
+  // A photo proves one attempt: the assignee took it, for this task, and no earlier proof has used it.
+  const used = tx.db.selectFrom('proofs').select('value').where('taskId', '=', taskId).where('kind', '=', 'photo');
   const photo = await tx.db
     .selectFrom('photos')
-    .select('id')
-    .where('id', '=', change.photoId)
+    .innerJoin('tasks', 'tasks.id', 'photos.taskId')
+    .select('photos.id')
+    .where('photos.id', '=', change.photoId)
+    .where('photos.id', 'not in', used)
+    .whereRef('uploadedBy', '=', 'assigneeId')
     .where('taskId', '=', taskId)
     .executeTakeFirst();
   return photo ? undefined : refusal('photo_missing');

@@ -1,5 +1,5 @@
 import { nameKey } from '@fieldops/domain/barcode/keys';
-import { noted } from '@fieldops/domain/changes/task-rules';
+import { completedIfDone, noted } from '@fieldops/domain/changes/task-rules';
 import { describeIssues } from '@fieldops/domain/fields';
 import { MINUTE_MS } from '@fieldops/domain/limits';
 import type { User } from '@fieldops/domain/people';
@@ -37,10 +37,17 @@ async function writePlan(tx: Tx, task: Task, input: TaskInput): Promise<Task> {
       lineCount: lines.length,
       linesFinished: lines.filter(({ state }) => state !== 'pending').length,
       ...{ customerName, customerPhone, destAddress, destLat, destLng, destKey: destAddress && nameKey(destAddress) },
-      ...(otp && { otp, otpTries: 0 }),
     })
     .where('id', '=', task.id)
     .execute();
+  // Only another code earns fresh tries.
+  if (otp)
+    await tx.db
+      .updateTable('tasks')
+      .set({ otp, otpTries: 0 })
+      .where('id', '=', task.id)
+      .where('otp', '!=', otp)
+      .execute();
   return taskById(tx.db, task.id);
 }
 
@@ -90,8 +97,13 @@ export async function editTask(
   const input = taskInputSchema.safeParse({ ...before, ...changes });
   if (!input.success) throw refusal('invalid', describeIssues(input.error));
   const task = await writePlan(tx, before, input.data);
-  const edited = await saveProgress(tx, task, noted({ task, steps: [] }, 'Edited'), { actorId: supervisor.id });
-  return handOver(tx, supervisor, edited, input.data.assigneeId ?? null);
+  const sameDoor = task.destLat === before.destLat && task.destLng === before.destLng;
+  const edited = noted({ task: sameDoor ? task : { ...task, arrivedAt: null }, steps: [] }, 'Edited');
+  const author = { actorId: supervisor.id };
+  const { assigneeId = null } = input.data;
+  // The edit may have removed the last line that was still to do.
+  if (assigneeId === task.assigneeId) return saveProgress(tx, task, completedIfDone(edited), author);
+  return handOver(tx, supervisor, await saveProgress(tx, task, edited, author), assigneeId);
 }
 
 const COUNT_DUE_MS = 60 * MINUTE_MS;

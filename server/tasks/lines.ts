@@ -1,7 +1,7 @@
 import { refusal } from '@fieldops/domain/refusals';
 import { binAtSite, knownItem } from '@fieldops/domain/stock/transfers';
 import { claimedQty } from '@fieldops/domain/tasks/states';
-import type { Task, TaskLine } from '@fieldops/domain/tasks/task';
+import { hasWork, type Task, type TaskLine } from '@fieldops/domain/tasks/task';
 import { LINE_FIELDS, type LineInput } from '@fieldops/domain/tasks/task-input';
 import { newId } from '../db/ids';
 import { inserter } from '../db/prepared';
@@ -25,10 +25,6 @@ const upsertLines = inserter('taskLines', (insert) =>
 );
 
 const PLAN_FIELDS = ['itemId', 'packageBarcode', 'fromLocationId', 'toLocationId', 'expectedQty'] as const;
-
-function hasWork(line: TaskLine): boolean {
-  return line.doneQty > 0 || line.state !== 'pending';
-}
 
 async function lineFrom(stock: SiteStock, task: Task, input: LineInput): Promise<TaskLine> {
   const plan = {
