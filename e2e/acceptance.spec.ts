@@ -114,3 +114,14 @@ test('check 6: moving 4 of 10 from A to B shows 6 and 4', async ({ admin, wareho
   await expectStock(catalog, BIN_A, 6);
   await expectStock(catalog, BIN_B, 4);
 });
+
+test('check 10: a worker who holds 3 tasks is blocked from a fourth, with the limit', async ({ warehouse, signIn }) => {
+  const worker = await warehouse.hire('Worker 1');
+  for (let held = 0; held < 3; held++) await warehouse.putawayTask(worker);
+  const fourth = await warehouse.putawayTask();
+  const page = await signIn(worker);
+  await openTab(page, 'Open Pool');
+  await press(page, 'Accept');
+  await expect(shown(page, 'You already hold 3 tasks, which is the limit.')).toBeVisible();
+  expect(await warehouse.task(fourth.id)).toMatchObject({ status: 'open', assigneeId: null });
+});

@@ -117,6 +117,7 @@ export const catalogApi = {
     response: z.object({
       kind: z.enum(['item', 'location', 'unknown']),
       id: idField.optional(),
+      name: z.string().optional().describe("An item's name, or a bin's code"),
       qty: z.number().optional(),
     }),
   }),

@@ -20,9 +20,9 @@ function connect(server: Server, token?: string): Account['call'] {
       method: spec.method,
       headers: {
         ...(token ? { authorization: `Bearer ${token}` } : {}),
-        ...(body ? { 'content-type': 'application/json' } : {}),
+        ...(body ? { 'content-type': spec.upload ? 'application/octet-stream' : 'application/json' } : {}),
       },
-      body: JSON.stringify(body),
+      body: spec.upload ? (body as BodyInit) : JSON.stringify(body),
     });
     if (!response.ok) throw new Error(`${spec.method} ${spec.path}: ${await response.text()}`);
     return spec.response ? response.json() : undefined;

@@ -45,6 +45,15 @@ export interface Warehouse {
   moves(): Promise<Movement[]>;
 }
 
+/** Makes a worker's changes without their phone. All must apply. */
+export async function send({ call }: Account, ...intents: Intent[]): Promise<void> {
+  const at = new Date().toISOString();
+  const { results } = await call(syncApi.push, {
+    body: { sentAt: at, changes: intents.map((intent) => ({ ...intent, id: randomUUID(), at })) },
+  });
+  expect(results.filter(({ outcome }) => outcome !== 'applied')).toEqual([]);
+}
+
 /** One site with two empty bins and one item. */
 export async function createWarehouse(server: Server, admin: Account): Promise<Warehouse> {
   const { call } = admin;
@@ -67,16 +76,12 @@ export async function createWarehouse(server: Server, admin: Account): Promise<W
 
   const stockBinA = async (): Promise<void> => {
     const { id: taskId, lines } = await putawayTask(admin);
-    const intents: Intent[] = [
+    await send(
+      admin,
       { kind: 'status', taskId, to: 'in_progress' },
       { kind: 'line', taskId, lineId: lines[0]?.id ?? '', qty: 10, itemId, toLocationId: binA.id },
       { kind: 'status', taskId, to: 'completed' },
-    ];
-    const at = new Date().toISOString();
-    const { results } = await call(syncApi.push, {
-      body: { sentAt: at, changes: intents.map((intent) => ({ ...intent, id: randomUUID(), at })) },
-    });
-    expect(results.filter(({ outcome }) => outcome !== 'applied')).toEqual([]);
+    );
   };
 
   return {

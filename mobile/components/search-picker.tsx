@@ -1,9 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
-import { View } from 'react-native';
 import type { ServerList } from '@/hooks/use-server';
 import { Button } from './button';
-import { Across, Card, Row } from './card';
+import { Card, Row } from './card';
 import { Field } from './field';
 import { ScanButton } from '@/components/scanner/scan-button';
 import { Sheet } from './sheet';
@@ -20,27 +19,29 @@ export interface PickerOption {
   qty?: number;
 }
 
-interface SearchPickerProps {
+interface SearchPickerProps<Option> {
   title: string;
-  list: ServerList<PickerOption>;
+  placeholder?: string;
+  list: ServerList<Option>;
   onSearch(search: string): void;
   /** Turns scanning on. Rejects with a message that is fit to show. */
-  resolve?(code: string): Promise<PickerOption>;
-  onPick(option: PickerOption): void;
+  resolve?(code: string): Promise<Option>;
+  onPick(option: Option): void;
   onClose(): void;
   /** Shown above the results, for a choice such as "none". */
   children?: ReactNode;
 }
 
-export function SearchPicker({
+export function SearchPicker<Option extends PickerOption>({
   title,
+  placeholder = 'Type a name',
   list,
   onSearch,
   resolve,
   onPick,
   onClose,
   children,
-}: SearchPickerProps): ReactElement {
+}: SearchPickerProps<Option>): ReactElement {
   const [text, setText] = useState('');
   const scan = useMutation({ mutationFn: resolve });
   useEffect(() => {
@@ -54,26 +55,22 @@ export function SearchPicker({
 
   return (
     <Sheet title={title} onClose={onClose}>
-      <Across>
-        <View style={{ flex: 1 }}>
-          <Field
-            label="Search"
-            autoFocus
-            autoCapitalize="none"
-            returnKeyType="search"
-            maxLength={200}
-            placeholder={resolve ? 'Type, or scan a label' : 'Type a name'}
-            value={text}
-            error={scan.error?.message}
-            onChangeText={(typed) => {
-              setText(typed);
-              scan.reset();
-            }}
-            onSubmitEditing={({ nativeEvent }) => read(nativeEvent.text)}
-          />
-        </View>
-        {resolve && <ScanButton onCode={read} />}
-      </Across>
+      <Field
+        label="Search"
+        autoFocus
+        autoCapitalize="none"
+        returnKeyType="search"
+        maxLength={200}
+        placeholder={resolve ? 'Type, or scan a label' : placeholder}
+        value={text}
+        error={scan.error?.message}
+        onChangeText={(typed) => {
+          setText(typed);
+          scan.reset();
+        }}
+        onSubmitEditing={({ nativeEvent }) => read(nativeEvent.text)}
+      />
+      {resolve && <ScanButton onCode={read} />}
       {children}
       <Trouble error={list.error} onRetry={list.retry} />
       {!list.rows && !list.error && <Skeleton />}

@@ -14,8 +14,8 @@ describeApi('the catalog', (server) => {
     const twin = { siteId: w.site.id, code: 'Z', barcode: '04006381333931' };
     expect((await w.admin.refused(catalogApi.createLocation, { body: twin })).code).toBe('duplicate');
     const scan = (code: string) => w.worker.call(catalogApi.scan, { body: { siteId: w.site.id, code } });
-    expect(await scan(']C1010400638133393110LOT7\u001d3012')).toEqual({ kind: 'item', id, qty: 12 });
-    expect(await scan(' a ')).toEqual({ kind: 'location', id: w.a.id });
+    expect(await scan(']C1010400638133393110LOT7\u001d3012')).toEqual({ kind: 'item', id, name: 'Pen', qty: 12 });
+    expect(await scan(' a ')).toEqual({ kind: 'location', id: w.a.id, name: 'A' });
     for (const code of ['4006381333932', '', 'a\u0000b']) expect(await scan(code)).toEqual({ kind: 'unknown' });
   });
 

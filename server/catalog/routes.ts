@@ -33,7 +33,9 @@ export function catalogRoutes(route: Route, store: Store): void {
   route(catalogApi.scan, async ({ user, body }) => {
     requireSite(user, body.siteId);
     const scan = await readScan(store.db, body.siteId, body.code);
-    if (scan.kind === 'item') return { kind: scan.kind, id: scan.item.id, qty: scan.qty };
-    return scan.kind === 'location' ? { kind: scan.kind, id: scan.location.id } : { kind: scan.kind };
+    if (scan.kind === 'item') return { kind: scan.kind, id: scan.item.id, name: scan.item.name, qty: scan.qty };
+    return scan.kind === 'location'
+      ? { kind: scan.kind, id: scan.location.id, name: scan.location.code }
+      : { kind: scan.kind };
   });
 }

@@ -20,28 +20,10 @@ export function catalogOptions(page: CatalogPage): PickerOption[] {
   }));
 }
 
-async function findOption(
-  kind: CatalogKind,
-  siteId: string,
-  id: string,
-  search?: string,
-): Promise<PickerOption | undefined> {
-  let cursor: string | undefined;
-  do {
-    const page: CatalogPage = await ask(CATALOG_LISTS[kind], { query: { siteId, search, cursor } });
-    const option = catalogOptions(page).find((row) => row.id === id);
-    if (option) return option;
-    cursor = page.nextCursor ?? undefined;
-  } while (cursor);
-  return undefined;
-}
-
 export async function resolveScan(kind: CatalogKind, siteId: string, code: string): Promise<PickerOption> {
-  const { kind: found, id, qty } = await ask(catalogApi.scan, { body: { siteId, code } });
-  if (found === 'unknown' || !id) throw new Error(`That is not the code of ${NOUNS[kind]} here. Choose from the list.`);
+  const { kind: found, id, name, qty } = await ask(catalogApi.scan, { body: { siteId, code } });
+  if (found === 'unknown' || !id || !name)
+    throw new Error(`That is not the code of ${NOUNS[kind]} here. Choose from the list.`);
   if (found !== kind) throw new Error(`That is ${NOUNS[found]}. Scan ${NOUNS[kind]}.`);
-  // A scan answers with an id alone. Searching finds the name of a plain code; a GS1 label needs the whole list.
-  const option = (await findOption(kind, siteId, id, code.slice(0, 200))) ?? (await findOption(kind, siteId, id));
-  if (!option) throw new Error('That is no longer in the catalog.');
-  return { ...option, qty };
+  return { id, title: name, qty };
 }

@@ -2,7 +2,7 @@ import type { TaskType } from '@fieldops/domain/tasks/task';
 import { LINE_FIELDS } from '@fieldops/domain/tasks/task-input';
 import { type ReactElement, useState } from 'react';
 import { Button, IconButton } from '@/components/button';
-import { Across, Card, Row } from '@/components/card';
+import { Across, Card, Pill, Row } from '@/components/card';
 import { Field } from '@/components/field';
 import type { PickerOption } from '@/components/search-picker';
 import { Words } from '@/components/words';
@@ -42,7 +42,8 @@ export function LineEditor({ siteId, type, index, line, errors, onChange, onRemo
         <Words
           kind="label"
           style={{ flex: 1 }}
-        >{`Line ${index + 1}${line.worked ? ` · ${line.doneQty} done` : ''}`}</Words>
+        >{`Line ${index + 1}${line.worked && hasQty ? ` · ${line.doneQty} done` : ''}`}</Words>
+        {line.finished && <Pill icon="lock-closed-outline" label="Finished" />}
         {onRemove && !line.worked && (
           <IconButton icon="trash-outline" tone="error" label={`Remove line ${index + 1}`} onPress={onRemove} />
         )}
@@ -66,7 +67,7 @@ export function LineEditor({ siteId, type, index, line, errors, onChange, onRemo
           </Row>
         );
       })}
-      {hasQty && (
+      {hasQty && !line.finished && (
         <Field
           label="Quantity"
           inputMode="numeric"
@@ -75,7 +76,7 @@ export function LineEditor({ siteId, type, index, line, errors, onChange, onRemo
           onChangeText={(qty) => onChange({ ...line, qty })}
         />
       )}
-      {hasQty && hasField(type, 'fromLocationId') && line.fromLocationId && (
+      {hasQty && !line.finished && hasField(type, 'fromLocationId') && line.fromLocationId && (
         <SourceStock bin={line.fromLocationId} item={line.itemId} needed={Number(line.qty) - line.doneQty} />
       )}
       {picking && (

@@ -8,6 +8,7 @@ import { TaskCard } from '@/components/task-card';
 import { Words } from '@/components/words';
 import { useRoutes } from '@/hooks/use-routes';
 import { useServerList, useServerQuery } from '@/hooks/use-server';
+import { Drivers } from './drivers';
 import { NeedsAttention } from './needs-attention';
 import { StatusCounts } from './status-counts';
 import { progressWords } from './task-words';
@@ -29,6 +30,7 @@ export function SiteBoard({ siteId }: { siteId: string }): ReactElement {
       <StatusCounts glow statuses={LIVE_STATUSES} {...filter} />
       <StatusCounts statuses={ENDED_STATUSES} {...filter} />
       <NeedsAttention siteId={siteId} />
+      <Drivers siteId={siteId} />
       <Words kind="label" role="heading">
         {status ? STATUS_WORDS[status] : 'Live'}
       </Words>

@@ -10,7 +10,6 @@ import { Words } from '@/components/words';
 import { useRoutes } from '@/hooks/use-routes';
 import { useServerAction } from '@/hooks/use-server';
 import { AssigneePicker } from './assignee-picker';
-import { FORM_TYPES } from './task-draft';
 
 export function TaskActions({ task }: { task: Task }): ReactElement {
   const routes = useRoutes();
@@ -23,7 +22,7 @@ export function TaskActions({ task }: { task: Task }): ReactElement {
     <>
       <Trouble error={reassign.error} />
       <Across>
-        {isLive(status) && FORM_TYPES.includes(type) && (
+        {isLive(status) && (
           <Button grow label="Edit" onPress={() => routes.navigate('TaskForm', { siteId, taskId: id })} />
         )}
         {canBecome(status, 'assigned') && (

@@ -4,15 +4,16 @@ import type { ReactElement } from 'react';
 import { Card, Row } from '@/components/card';
 import { Words } from '@/components/words';
 import { Section } from './section';
+import { pointWords } from './task-words';
 
 export function TaskCustomer({ task }: { task: Task }): ReactElement | null {
   const { customerName, customerPhone, destAddress, destLat, destLng, otp, status } = task;
-  if (!destAddress) return null;
+  if (!destAddress || destLat === null || destLng === null) return null;
   return (
     <Section title="Customer">
       <Card>
         <Row icon="person-outline" title={customerName ?? ''} detail={customerPhone ?? 'No phone number'} />
-        <Row icon="location-outline" title={destAddress} detail={`${destLat}, ${destLng}`} />
+        <Row icon="location-outline" title={destAddress} detail={pointWords(destLat, destLng)} />
         {otp && isLive(status) && (
           <Row
             icon="keypad-outline"

@@ -1,4 +1,4 @@
-import type { Task, TaskType } from '@fieldops/domain/tasks/task';
+import { hasWork, type Task, type TaskLine, type TaskType } from '@fieldops/domain/tasks/task';
 import {
   LINE_FIELDS,
   type LineField,
@@ -7,9 +7,8 @@ import {
   taskInputSchema,
 } from '@fieldops/domain/tasks/task-input';
 import type { PickerOption } from '@/components/search-picker';
+import { typedDecimal } from '@/hooks/use-text-form';
 import { DUE_FORMAT, DUE_PRESETS, dueIn, dueText, parseDue } from './due-time';
-
-export const FORM_TYPES: readonly TaskType[] = ['move', 'putaway', 'pick', 'reconcile'];
 
 export type PickedField = 'itemId' | 'fromLocationId' | 'toLocationId';
 
@@ -20,7 +19,18 @@ export interface LineDraft extends Record<PickedField, PickerOption | null> {
   doneQty: number;
   /** The server keeps a line that has work on it. */
   worked: boolean;
+  /** Done or short, so not even its quantity can change. */
+  finished: boolean;
 }
+
+export interface PackageDraft extends Pick<LineDraft, 'key' | 'id' | 'worked'> {
+  barcode: string;
+}
+
+export type CustomerDraft = Record<
+  'customerName' | 'customerPhone' | 'destAddress' | 'destLat' | 'destLng' | 'otp',
+  string
+>;
 
 export interface TaskDraft {
   type: TaskType;
@@ -28,6 +38,10 @@ export interface TaskDraft {
   duePreset?: string;
   assignee: PickerOption | null;
   lines: LineDraft[];
+  packages: PackageDraft[];
+  /** Typed but not yet added. Saving takes it as the last package. */
+  nextBarcode: string;
+  customer: CustomerDraft;
 }
 
 /** Messages by the field's path, such as `lines.0.itemId`. */
@@ -44,30 +58,53 @@ export function emptyLine(): LineDraft {
     qty: '',
     doneQty: 0,
     worked: false,
+    finished: false,
   };
+}
+
+export function newPackage(code: string): PackageDraft {
+  return { key: `new-${linesMade++}`, barcode: code.trim(), worked: false };
 }
 
 function chosen(id: string | null, title: string | null): PickerOption | null {
   return id ? { id, title: title ?? '' } : null;
 }
 
-export function draftOf(task: Task | undefined): TaskDraft {
-  const duePreset = DUE_PRESETS[0].value;
-  if (!task) return { type: 'move', due: dueIn(duePreset), duePreset, assignee: null, lines: [emptyLine()] };
+function lineDraft(line: TaskLine): LineDraft {
   return {
+    key: line.id,
+    id: line.id,
+    itemId: chosen(line.itemId, line.itemName),
+    fromLocationId: chosen(line.fromLocationId, line.fromCode),
+    toLocationId: chosen(line.toLocationId, line.toCode),
+    qty: String(line.expectedQty),
+    doneQty: line.doneQty,
+    worked: hasWork(line),
+    finished: line.state !== 'pending',
+  };
+}
+
+export function draftOf(task: Task | undefined): TaskDraft {
+  const customer = {
+    customerName: task?.customerName ?? '',
+    customerPhone: task?.customerPhone ?? '',
+    destAddress: task?.destAddress ?? '',
+    destLat: String(task?.destLat ?? ''),
+    destLng: String(task?.destLng ?? ''),
+    otp: '',
+  };
+  const blank = { customer, nextBarcode: '', packages: [], assignee: null };
+  const duePreset = DUE_PRESETS[0].value;
+  if (!task) return { ...blank, type: 'move', due: dueIn(duePreset), duePreset, lines: [emptyLine()] };
+  return {
+    ...blank,
     type: task.type,
     due: dueText(new Date(task.dueAt)),
     assignee: chosen(task.assigneeId, task.assigneeName),
-    lines: task.lines.map((line) => ({
-      key: line.id,
-      id: line.id,
-      itemId: chosen(line.itemId, line.itemName),
-      fromLocationId: chosen(line.fromLocationId, line.fromCode),
-      toLocationId: chosen(line.toLocationId, line.toCode),
-      qty: String(line.expectedQty),
-      doneQty: line.doneQty,
-      worked: line.doneQty > 0 || line.state !== 'pending',
-    })),
+    lines: task.lines.map(lineDraft),
+    packages: task.lines.flatMap((line) =>
+      line.packageBarcode ? [{ key: line.id, id: line.id, barcode: line.packageBarcode, worked: hasWork(line) }] : [],
+    ),
   };
 }
 
@@ -87,16 +124,33 @@ function lineInput(type: TaskType, line: LineDraft): LineInput {
   };
 }
 
-export function checkDraft(
-  siteId: string,
-  { type, due, assignee, lines }: TaskDraft,
-): { input?: TaskInput; errors: DraftErrors } {
+function linesInput({ type, lines, packages, nextBarcode }: TaskDraft): LineInput[] {
+  if (!hasField(type, 'packageBarcode')) return lines.map((line) => lineInput(type, line));
+  const all = nextBarcode.trim() ? [...packages, newPackage(nextBarcode)] : packages;
+  return all.map(({ id, barcode }) => ({ id, packageBarcode: barcode }));
+}
+
+function customerInput(customer: CustomerDraft): Partial<TaskInput> {
+  const text = (name: keyof CustomerDraft): string | null => customer[name].trim() || null;
+  return {
+    customerName: text('customerName'),
+    customerPhone: text('customerPhone'),
+    destAddress: text('destAddress'),
+    destLat: typedDecimal(customer.destLat),
+    destLng: typedDecimal(customer.destLng),
+    otp: text('otp'),
+  };
+}
+
+export function checkDraft(siteId: string, draft: TaskDraft): { input?: TaskInput; errors: DraftErrors } {
+  const { type, due, assignee, customer } = draft;
   const result = taskInputSchema.safeParse({
     siteId,
     type,
     dueAt: parseDue(due) ?? '',
     assigneeId: assignee?.id ?? null,
-    lines: lines.map((line) => lineInput(type, line)),
+    lines: linesInput(draft),
+    ...(type === 'delivery' && customerInput(customer)),
   });
   const errors: DraftErrors = {};
   for (const { path, message } of result.error?.issues ?? []) errors[path.join('.')] ??= message;

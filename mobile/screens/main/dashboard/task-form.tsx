@@ -1,6 +1,5 @@
 import { tasksApi } from '@fieldops/domain/api/tasks';
-import { MAX_TASK_LINES } from '@fieldops/domain/limits';
-import { type Task, TASK_TYPES, taskLabel } from '@fieldops/domain/tasks/task';
+import { type Task, TASK_TYPES, taskLabel, taskTypeSchema } from '@fieldops/domain/tasks/task';
 import { type ReactElement, useState } from 'react';
 import { Button, Choices } from '@/components/button';
 import { Card, Row } from '@/components/card';
@@ -12,12 +11,14 @@ import { Words } from '@/components/words';
 import { useRoutes } from '@/hooks/use-routes';
 import { useServerAction } from '@/hooks/use-server';
 import { AssigneePicker } from './assignee-picker';
+import { CustomerEditor } from './customer-editor';
 import { DUE_FORMAT, DUE_PRESETS, dueIn } from './due-time';
-import { LineEditor } from './line-editor';
-import { checkDraft, draftOf, emptyLine, FORM_TYPES, type TaskDraft } from './task-draft';
+import { LineList } from './line-list';
+import { PackageEditor } from './package-editor';
+import { checkDraft, draftOf, hasField, type TaskDraft } from './task-draft';
 import { useDiscardGuard } from './use-discard-guard';
 
-const TYPE_OPTIONS = FORM_TYPES.map((value) => ({ value, label: TASK_TYPES[value].short }));
+const TYPE_OPTIONS = taskTypeSchema.options.map((value) => ({ value, label: TASK_TYPES[value].short }));
 
 export function TaskForm({ siteId, task }: { siteId: string; task?: Task }): ReactElement {
   const routes = useRoutes();
@@ -40,12 +41,8 @@ export function TaskForm({ siteId, task }: { siteId: string; task?: Task }): Rea
       guard.release();
       routes.popTo('Tabs');
     };
-    const { dueAt, assigneeId, lines } = checked.input;
-    if (task)
-      update.mutate(
-        { params: { id: task.id }, body: { dueAt, assigneeId, lines, version: start.version } },
-        { onSuccess },
-      );
+    const { siteId: _site, type: _type, ...plan } = checked.input;
+    if (task) update.mutate({ params: { id: task.id }, body: { ...plan, version: start.version } }, { onSuccess });
     else create.mutate({ body: checked.input }, { onSuccess });
   }
 
@@ -64,7 +61,7 @@ export function TaskForm({ siteId, task }: { siteId: string; task?: Task }): Rea
       )}
       {tried && !checked.input && (
         <Words kind="small" tone="error" centred>
-          {errors.lines ?? 'Fix the marked fields, then save.'}
+          Fix the marked fields, then save.
         </Words>
       )}
       <Button label="Save" busy={create.isPending || update.isPending} onPress={save} />
@@ -81,26 +78,29 @@ export function TaskForm({ siteId, task }: { siteId: string; task?: Task }): Rea
       {!task && (
         <Choices label="Type" options={TYPE_OPTIONS} chosen={draft.type} onPress={(type) => change({ type })} />
       )}
-      {draft.lines.map((line, index) => (
-        <LineEditor
-          key={line.key}
+      {draft.type === 'delivery' && (
+        <CustomerEditor
+          customer={draft.customer}
+          errors={errors}
+          editing={!!task}
+          onChange={(customer) => change({ customer })}
+        />
+      )}
+      {hasField(draft.type, 'packageBarcode') ? (
+        <PackageEditor
+          packages={draft.packages}
+          nextBarcode={draft.nextBarcode}
+          errors={errors}
+          onChange={(edit) => setDraft((current) => ({ ...current, ...edit(current) }))}
+        />
+      ) : (
+        <LineList
           siteId={siteId}
           type={draft.type}
-          index={index}
-          line={line}
+          lines={draft.lines}
           errors={errors}
-          onChange={(edited) =>
-            change({ lines: draft.lines.map((other) => (other.key === line.key ? edited : other)) })
-          }
-          onRemove={
-            draft.lines.length > 1
-              ? () => change({ lines: draft.lines.filter(({ key }) => key !== line.key) })
-              : undefined
-          }
+          onChange={(lines) => change({ lines })}
         />
-      ))}
-      {draft.lines.length < MAX_TASK_LINES && (
-        <Button kind="plain" label="Add a line" onPress={() => change({ lines: [...draft.lines, emptyLine()] })} />
       )}
       <Field
         label="Due"

@@ -6,6 +6,7 @@ import { shortTime } from '@/services/times';
 import { PlaceFlagPill } from './place-flag-pill';
 import { ProofPhoto } from './proof-photo';
 import { Section } from './section';
+import { pointWords } from './task-words';
 
 const PROOF_LOOKS = {
   name: { detail: 'Received by', icon: 'person-outline', tone: 'good' },
@@ -29,7 +30,7 @@ export function TaskProofs({ proofs }: { proofs: readonly Proof[] }): ReactEleme
           )}
           <Words kind="small">
             {shortTime(photo.capturedAt)}
-            {photo.lat !== null && photo.lng !== null && ` · ${photo.lat.toFixed(5)}, ${photo.lng.toFixed(5)}`}
+            {photo.lat !== null && photo.lng !== null && ` · ${pointWords(photo.lat, photo.lng)}`}
           </Words>
           <PlaceFlagPill flag={photo.flag} />
         </Card>

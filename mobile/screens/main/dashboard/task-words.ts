@@ -5,3 +5,8 @@ export function progressWords({ assigneeName, linesFinished, lineCount }: TaskSu
   const who = assigneeName ?? 'Open pool';
   return lineCount > 0 ? `${who} · ${linesFinished} of ${plural(lineCount, 'line')}` : who;
 }
+
+/** Four decimals are good to about 10 m. */
+export function pointWords(lat: number, lng: number): string {
+  return `${lat.toFixed(4)}, ${lng.toFixed(4)}`;
+}
