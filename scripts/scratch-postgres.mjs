@@ -35,8 +35,8 @@ async function freePort() {
   return port;
 }
 
-/** Gives a superuser's URL, or nothing where PostgreSQL is not installed. The cluster goes when this process ends. */
-export async function startScratchPostgres() {
+/** Gives nothing where PostgreSQL is not installed. The cluster goes when this process ends, if not removed before. */
+export async function startScratchCluster({ durable = false } = {}) {
   const programs = findPrograms();
   if (!programs) return undefined;
 
@@ -46,10 +46,12 @@ export async function startScratchPostgres() {
   const call = (program, ...args) =>
     execFileSync(path.join(programs, program), ['--pgdata=data', ...args], { cwd: folder, stdio: 'pipe', ...owner });
 
-  process.once('exit', () => {
-    if (existsSync(path.join(folder, 'data/postmaster.pid'))) call('pg_ctl', '--mode=immediate', 'stop');
+  const stop = (mode) => call('pg_ctl', `--mode=${mode}`, 'stop');
+  const remove = () => {
+    if (existsSync(path.join(folder, 'data/postmaster.pid'))) stop('immediate');
     rmSync(folder, { recursive: true, force: true });
-  });
+  };
+  process.once('exit', remove);
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => process.exit(1));
 
   const password = randomUUID();
@@ -64,7 +66,14 @@ export async function startScratchPostgres() {
     '--no-locale',
     '--no-sync',
   );
-  const settings = `-p ${port} -c listen_addresses=127.0.0.1 -c unix_socket_directories= -c max_connections=200 -c fsync=off`;
-  call('pg_ctl', '--log=log', '--wait', '-o', settings, 'start');
-  return `postgres://postgres:${password}@127.0.0.1:${port}/postgres`;
+  const tuning = durable ? '-c shared_buffers=512MB -c max_wal_size=4GB' : '-c fsync=off';
+  const settings = `-p ${port} -c listen_addresses=127.0.0.1 -c unix_socket_directories= -c max_connections=200 ${tuning}`;
+  const start = () => call('pg_ctl', '--log=log', '--wait', '-o', settings, 'start');
+  start();
+  return { url: `postgres://postgres:${password}@127.0.0.1:${port}/postgres`, start, stop, remove };
+}
+
+/** Gives a superuser's URL, or nothing where PostgreSQL is not installed. */
+export async function startScratchPostgres(options) {
+  return (await startScratchCluster(options))?.url;
 }

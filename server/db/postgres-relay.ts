@@ -1,6 +1,7 @@
 import pg from 'pg';
 import type { Relay } from './driver';
 import { newId } from './ids';
+import { CATALOG } from './scopes';
 
 const CHANNEL = 'fieldops';
 const GATHER_MS = 25;
@@ -8,30 +9,33 @@ const RECONNECT_MS = 1000;
 const TOPICS_PER_NOTICE = 100;
 
 /** NOTIFY locks the whole instance at commit, so it is sent after ours, gathered, on its own. */
-export function postgresRelay(pool: pg.Pool, connectionString: string): Relay {
+export function postgresRelay(pool: pg.Pool, connection: pg.ClientConfig): Relay {
   const origin = newId();
   const waiting = new Set<string>();
   let gathering: NodeJS.Timeout | undefined;
   let reconnecting: NodeJS.Timeout | undefined;
   let listener: pg.Client | undefined;
+  let missedSome = false;
   let closed = false;
 
-  function flush(): void {
+  async function flush(): Promise<void> {
+    clearTimeout(gathering);
     gathering = undefined;
     const topics = [...waiting];
     waiting.clear();
     while (topics.length > 0) {
       const notice = [origin, ...topics.splice(0, TOPICS_PER_NOTICE)].join(' ');
-      pool.query('select pg_notify($1, $2)', [CHANNEL, notice]).catch(() => undefined);
+      await pool.query('select pg_notify($1, $2)', [CHANNEL, notice]).catch(() => undefined);
     }
   }
 
   function listen(hear: (topics: string[]) => void): void {
-    const client = new pg.Client({ connectionString, keepAlive: true, connectionTimeoutMillis: 10_000 });
+    const client = new pg.Client(connection);
     listener = client;
     const retry = (): void => {
       if (closed || listener !== client) return;
       listener = undefined;
+      missedSome = true;
       void client.end();
       reconnecting = setTimeout(() => listen(hear), RECONNECT_MS);
     };
@@ -43,6 +47,8 @@ export function postgresRelay(pool: pg.Pool, connectionString: string): Relay {
     client
       .connect()
       .then(() => client.query(`listen ${CHANNEL}`))
+      // Word sent while nobody listened is gone, so every phone is told to look.
+      .then(() => missedSome && hear([CATALOG]))
       .catch(retry);
   }
 
@@ -54,8 +60,8 @@ export function postgresRelay(pool: pg.Pool, connectionString: string): Relay {
     },
     async close() {
       closed = true;
-      clearTimeout(gathering);
       clearTimeout(reconnecting);
+      await flush();
       await listener?.end();
     },
   };
