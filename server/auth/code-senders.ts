@@ -15,6 +15,9 @@ export function sendToWebhook(url: string): CodeSender {
       body: JSON.stringify({ phone, code }),
       redirect: 'error',
       signal: AbortSignal.timeout(WEBHOOK_TIMEOUT_MS),
+    }).catch((error: Error) => {
+      const cause = (error.cause ?? error) as NodeJS.ErrnoException;
+      throw new Error(`The code webhook did not answer: ${cause.message || cause.code}`);
     });
     await response.body?.cancel();
     if (!response.ok) throw new Error(`The code webhook answered ${response.status}`);

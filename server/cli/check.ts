@@ -1,14 +1,11 @@
-import { existsSync } from 'node:fs';
 import { plural } from '@fieldops/domain/words';
-import { sqliteFile, type StoreAddress } from '../db/store';
+import type { StoreAddress } from '../db/store';
 import { findDiscrepancies } from '../stock/audit';
 import { Failure } from './failure';
-import { openOrExplain } from './open';
+import { existingDatabase, openOrExplain } from './open';
 
 export async function check(address: StoreAddress): Promise<void> {
-  // A new, empty database would pass, and hide a mistyped folder.
-  if (!address.databaseUrl && !existsSync(sqliteFile(address.dataDir)))
-    throw new Failure(`There is no database in ${address.dataDir}`);
+  if (!address.databaseUrl) existingDatabase(address.dataDir);
   const store = await openOrExplain(address);
   const discrepancies = await findDiscrepancies(store.db).finally(() => store.close());
   for (const { site, bin, sku, level, ledger } of discrepancies) {

@@ -1,5 +1,6 @@
 import { program } from 'commander';
 import { description, version } from '../../package.json';
+import { backup } from './backup';
 import { check } from './check';
 import { Failure } from './failure';
 import { demo, serve } from './serve';
@@ -34,7 +35,14 @@ program
   .command('check')
   .description('compare every stock level with the sum of its ledger')
   .action(() => check(readSettings(process.env)));
+program
+  .command('backup')
+  .argument('<dir>', 'a folder that holds no backup yet; it then works as DATA_DIR')
+  .description('copy the database, photos included, also while serving')
+  .action((folder: string) => backup(readSettings(process.env), folder));
 
+// What is stored names people and customers, so it is for this user alone.
+process.umask(0o077);
 await program.parseAsync().catch((error: unknown) => {
   if (!(error instanceof Failure)) throw error;
   console.error(`fieldops: ${error.message}`);

@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { MINUTE_MS } from '@fieldops/domain/limits';
+import type { FastifyInstance } from 'fastify';
 import { buildApp } from '../app';
 import { sendToConsole, sendToWebhook } from '../auth/code-senders';
 import { discardExpired } from '../auth/sign-in';
@@ -15,9 +16,23 @@ import type { Settings } from './settings';
 /** The build puts the web app beside the command. */
 const WEB_ROOT = fileURLToPath(new URL('web', import.meta.url));
 const SWEEP_MS = 10 * MINUTE_MS;
+/** Within the ten seconds that Docker allows before it kills. */
+const STOP_GRACE_MS = 8000;
+const IDLE_CHECK_MS = 50;
+
+/** Answers the requests under way, but waits neither for a kept-alive connection nor for a phone that went silent. */
+async function stopServing(app: FastifyInstance): Promise<void> {
+  const idle = setInterval(() => app.server.closeIdleConnections(), IDLE_CHECK_MS);
+  const grace = setTimeout(() => app.server.closeAllConnections(), STOP_GRACE_MS);
+  await app.close();
+  clearInterval(idle);
+  clearTimeout(grace);
+}
 
 async function listen(store: Store, settings: Settings, demo: boolean): Promise<string> {
   const { host, port, codeWebhookUrl } = settings;
+  // A log on a full disk, or a closed pipe, must not end the server.
+  for (const output of [process.stdout, process.stderr]) output.on('error', () => undefined);
   const app = await buildApp({
     ...settings,
     store,
@@ -32,7 +47,7 @@ async function listen(store: Store, settings: Settings, demo: boolean): Promise<
   ).unref();
   const stop = async (): Promise<void> => {
     clearInterval(sweeper);
-    await app.close();
+    await stopServing(app);
     await store.close();
   };
   const address = await app.listen({ host, port }).catch(async (error: NodeJS.ErrnoException) => {

@@ -7,6 +7,14 @@ import { normalPhone } from '../auth/phones';
 import { Failure } from './failure';
 
 const PORT_RULE = 'Use a port number from 0 to 65535';
+const proxySchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal('loopback')]);
+
+const isProxy = (address: string): boolean => proxySchema.safeParse(address.trim()).success && !/\/0\s*$/.test(address);
+
+function hasLogin(address: string): boolean {
+  const { username, password } = new URL(address);
+  return username !== '' || password !== '';
+}
 
 const environmentSchema = z.object({
   PORT: z.coerce.number(PORT_RULE).int(PORT_RULE).min(0, PORT_RULE).max(65_535, PORT_RULE).default(8080),
@@ -22,8 +30,17 @@ const environmentSchema = z.object({
     .toUpperCase()
     .refine(isSupportedCountry, 'Use a two-letter country code, like US')
     .optional(),
-  CODE_WEBHOOK_URL: z.url({ protocol: /^https?$/, error: 'Use an http or https address' }).optional(),
-  TRUST_PROXY: z.string().optional(),
+  CODE_WEBHOOK_URL: z
+    .url({ protocol: /^https?$/, error: 'Use an http or https address', abort: true })
+    .refine((address) => !hasLogin(address), 'Put the secret in the path or the query, not before an @')
+    .optional(),
+  TRUST_PROXY: z
+    .string()
+    .refine(
+      (list) => list.split(',').every(isProxy),
+      'Use IP addresses or ranges, separated by commas, like 127.0.0.1,10.0.0.0/8',
+    )
+    .optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'info'], 'Use silent, error or info').default('info'),
 });
 

@@ -17,15 +17,20 @@ async function administer(statement: string): Promise<void> {
   await client.query(statement).finally(() => client.end());
 }
 
+export async function emptyPostgres(): Promise<{ url: string; drop(): Promise<void> }> {
+  const name = `fieldops_test_${randomBytes(6).toString('hex')}`;
+  await administer(`create database ${name}`);
+  const url = new URL(postgresUrl!);
+  url.pathname = name;
+  return { url: url.href, drop: () => administer(`drop database ${name} with (force)`) };
+}
+
 export async function scratchStore(dialect: Store['dialect']): Promise<{ store: Store; discard(): Promise<void> }> {
   if (dialect === 'sqlite') {
     const store = await migratedStore(openSqlite(':memory:'));
     return { store, discard: () => store.close() };
   }
-  const name = `fieldops_test_${randomBytes(6).toString('hex')}`;
-  await administer(`create database ${name}`);
-  const url = new URL(postgresUrl!);
-  url.pathname = name;
-  const store = await migratedStore(openPostgres(url.href));
-  return { store, discard: () => store.close().then(() => administer(`drop database ${name} with (force)`)) };
+  const { url, drop } = await emptyPostgres();
+  const store = await migratedStore(openPostgres(url));
+  return { store, discard: () => store.close().then(drop) };
 }
