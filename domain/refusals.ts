@@ -11,6 +11,7 @@ const WORDS = {
   code_not_sent: () => 'The code could not be sent. Try again, or ask an admin for a code.',
   too_many_requests: () => 'Too many tries. Wait a few minutes, then try again.',
   too_large: (limit: string) => `That is too large. The limit is ${limit}.`,
+  bad_file: (cause: string) => cause,
   not_jpeg: () => 'A photo must be a JPEG file.',
   unavailable: () => 'The server cannot reach or write its database. Nothing was lost; try again shortly.',
   server_error: () => 'The server failed on this request. Nothing was changed.',

@@ -32,8 +32,12 @@ async function buildServer(outfile) {
   const { build } = await import('esbuild');
   const { dependencies } = JSON.parse(readFileSync(inRoot('package.json'), 'utf8'));
   await build({
-    entryPoints: [inRoot('server/cli/main.ts')],
-    outfile,
+    // A thread starts from a file of its own, beside the one that starts it.
+    entryPoints: {
+      [path.parse(outfile).name]: inRoot('server/cli/main.ts'),
+      'workbook-thread': inRoot('server/files/workbook-thread.js'),
+    },
+    outdir: path.dirname(outfile),
     bundle: true,
     platform: 'node',
     format: 'esm',

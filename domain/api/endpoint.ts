@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { idField, textField } from '../fields';
+import { findingSchema } from '../imports/findings';
 
 /**
  * `courier` is a signed-in person even if deactivated: their phone may still hand in what it holds.
@@ -39,5 +40,12 @@ export const pageQuery = z.object({
 });
 export const page = z.object({ nextCursor: z.string().nullable() });
 
-export const problemSchema = z.object({ status: z.number(), title: z.string(), code: z.string(), detail: z.string() });
+export const problemSchema = z.object({
+  status: z.number(),
+  title: z.string(),
+  code: z.string(),
+  detail: z.string(),
+  errors: z.array(findingSchema).optional().describe('The first faults of a refused file'),
+  errorCount: z.number().optional(),
+});
 export type Problem = z.infer<typeof problemSchema>;

@@ -11,6 +11,9 @@ export function asGtin14(code: string): string | undefined {
   return /^(\d{8}|\d{12,14})$/.test(code) && hasValidCheckDigit(code) ? code.padStart(14, '0') : undefined;
 }
 
+/** A number shorter than this is too likely to be something else than a GTIN without its leading zeros. */
+export const SHORTEST_STRIPPED_GTIN = 7;
+
 export function expandUpcE(code: string): string | undefined {
   if (!/^[01]\d{7}$/.test(code)) return undefined;
   const pattern = Number(code[6]);

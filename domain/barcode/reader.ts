@@ -1,6 +1,6 @@
 import type { Item, Location } from '../catalog';
 import { readGs1 } from './gs1';
-import { asGtin14, compressToUpcE, expandUpcE } from './gtin';
+import { asGtin14, compressToUpcE, expandUpcE, SHORTEST_STRIPPED_GTIN } from './gtin';
 import { barcodeKey, nameKey } from './keys';
 
 export type Scan =
@@ -21,8 +21,6 @@ interface Lookup {
   qty?: number;
 }
 
-const SHORTEST_STRIPPED_GTIN = 7;
-
 function asWritten(code: string): Lookup[] {
   return [
     { index: 'locationByBarcode', key: barcodeKey(code) },
@@ -40,10 +38,18 @@ function asTradeItem(gtin: string | undefined, qty?: number): Lookup[] {
   return [...forms, ...stripped].map((form) => ({ index: 'itemByBarcode', key: barcodeKey(form), qty }));
 }
 
+/** Without a scanner's symbology prefix, or the stars of Code 39. */
+export function payloadOf(raw: string): string {
+  return raw
+    .trim()
+    .replace(/^\][A-Za-z][0-9A-Za-z]/, '')
+    .replace(/^\*(.+)\*$/, '$1');
+}
+
 /** What a code could mean, surest first: an exact match in the catalog wins over any interpretation. */
 export function lookupsFor(raw: string): Lookup[] {
   const code = raw.trim();
-  const payload = code.replace(/^\][A-Za-z][0-9A-Za-z]/, '').replace(/^\*(.+)\*$/, '$1');
+  const payload = payloadOf(code);
   return [
     ...asWritten(code),
     ...(payload === code ? [] : asWritten(payload)),

@@ -1,4 +1,50 @@
+import { filesApi } from '@fieldops/domain/api/files';
+import { columnNames, type ExportKind, type ImportKind, needsSite } from '@fieldops/domain/imports/kinds';
+import { canReadCatalog, type User } from '@fieldops/domain/people';
+import { refusal } from '@fieldops/domain/refusals';
+import type { FastifyReply } from 'fastify';
+import { siteById } from '../catalog/sites';
 import type { Store } from '../db/store';
 import type { Route } from '../http/router';
+import { requireSite } from '../people/users';
+import { csvHeader, exportCsv } from './exports';
+import { importFile } from './imports';
+import { readSetup } from './setup';
 
-export function fileRoutes(_route: Route, _store: Store): void {}
+function offerAs(reply: FastifyReply, name: string): void {
+  void reply.header('content-disposition', `attachment; filename="${name}.csv"`);
+}
+
+export function fileRoutes(route: Route, store: Store): void {
+  async function checkedSite(user: User, kind: ImportKind | ExportKind, siteId: string | undefined): Promise<string> {
+    if (siteId === undefined) {
+      if (needsSite(kind)) throw refusal('invalid', `siteId: Name the site that the ${kind} file is for`);
+      if (!canReadCatalog(user)) throw refusal('not_allowed');
+      return '';
+    }
+    requireSite(user, siteId);
+    return (await siteById(store.db, siteId)).id;
+  }
+
+  // One at a time: a large file takes a few hundred megabytes while it is read.
+  let lastImport: Promise<unknown> = Promise.resolve();
+  route(filesApi.import, async ({ user, params: { kind }, query: { siteId, preview = false }, body: bytes }) => {
+    const request = { kind, bytes, preview, actorId: user.id, siteId: await checkedSite(user, kind, siteId) };
+    const summary = lastImport.then(() => importFile(store, request));
+    lastImport = summary.catch(() => undefined);
+    return summary;
+  });
+
+  route(filesApi.template, async ({ params: { kind }, reply }) => {
+    offerAs(reply, `${kind}-template`);
+    return csvHeader(columnNames(kind));
+  });
+
+  route(filesApi.export, async ({ user, params: { kind }, query, reply }) => {
+    const siteId = await checkedSite(user, kind, query.siteId);
+    offerAs(reply, kind);
+    return exportCsv(kind, { store, user, siteId });
+  });
+
+  route(filesApi.setup, () => readSetup(store.db));
+}

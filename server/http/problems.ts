@@ -1,5 +1,6 @@
 import { STATUS_CODES } from 'node:http';
 import type { Problem } from '@fieldops/domain/api/endpoint';
+import { RowsRefusal } from '@fieldops/domain/imports/findings';
 import { Refusal, refusal, type RefusalCode } from '@fieldops/domain/refusals';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { isOutage } from '../db/driver';
@@ -16,6 +17,7 @@ const STATUS: Partial<Record<RefusalCode, number>> = {
   not_found: 404,
   too_large: 413,
   not_jpeg: 415,
+  bad_file: 422,
   too_many_requests: 429,
   server_error: 500,
   code_not_sent: 502,
@@ -40,6 +42,7 @@ function asRefusal(error: FastifyError, request: FastifyRequest): Refusal {
 export function sendProblem(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const { code, message: detail } = asRefusal(error, request);
   const status = STATUS[code] ?? 409;
-  const problem: Problem = { status, title: STATUS_CODES[status] ?? '', code, detail };
+  const rows = error instanceof RowsRefusal && { errors: error.errors, errorCount: error.errorCount };
+  const problem: Problem = { status, title: STATUS_CODES[status] ?? '', code, detail, ...rows };
   void reply.status(status).type('application/problem+json').send(JSON.stringify(problem));
 }

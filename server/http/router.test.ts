@@ -2,16 +2,18 @@ import { catalogApi } from '@fieldops/domain/api/catalog';
 import { deliveryApi } from '@fieldops/domain/api/delivery';
 import { demoApi } from '@fieldops/domain/api/demo';
 import type { Endpoint } from '@fieldops/domain/api/endpoint';
+import { filesApi } from '@fieldops/domain/api/files';
 import { labelsApi } from '@fieldops/domain/api/labels';
 import { peopleApi } from '@fieldops/domain/api/people';
 import { stockApi } from '@fieldops/domain/api/stock';
 import { syncApi } from '@fieldops/domain/api/sync';
 import { tasksApi } from '@fieldops/domain/api/tasks';
+import { exportKindSchema } from '@fieldops/domain/imports/kinds';
 import { expect, test } from 'vitest';
 import { Client, describeApi, type Input } from '../testing/server';
 import { DELIVERY, fates, HERE, JPEG, push, stamp, uploadPhoto, Warehouse } from '../testing/warehouse';
 
-const ENDPOINTS = [catalogApi, deliveryApi, labelsApi, peopleApi, stockApi, syncApi, tasksApi].flatMap(
+const ENDPOINTS = [catalogApi, deliveryApi, filesApi, labelsApi, peopleApi, stockApi, syncApi, tasksApi].flatMap(
   (api): Endpoint[] => Object.values(api),
 );
 const nameOf = ({ method, path }: Endpoint): string => `${method} ${path}`;
@@ -20,7 +22,7 @@ describeApi('access', (server) => {
   test('the OpenAPI document lists exactly the endpoints that are tested here', async () => {
     const { paths } = (await server.app.inject('/api/openapi.json')).json();
     const served = Object.keys(paths).flatMap((path) =>
-      Object.keys(paths[path]).map((method) => `${method.toUpperCase()} ${path.replace('{id}', ':id')}`),
+      Object.keys(paths[path]).map((method) => `${method.toUpperCase()} ${path.replace(/{(\w+)}/, ':$1')}`),
     );
     expect(served.sort()).toEqual(ENDPOINTS.map(nameOf).sort());
     const { 200: photo, default: problem } = paths['/api/photos/{id}'].get.responses;
@@ -64,6 +66,7 @@ describeApi('access', (server) => {
       ].map((spec): [Endpoint, Input] => [spec, w.query]),
       [stockApi.levels, { query: { locationId: w.a.id } }],
       [stockApi.movements, { query: { locationId: w.a.id } }],
+      ...exportKindSchema.options.map((id): [Endpoint, Input] => [filesApi.export, { id, ...w.query }]),
       [catalogApi.scan, { body: { siteId: w.site.id, code: 'A' } }],
       [deliveryApi.uploadPhoto, { id: 'new', query: { taskId: delivery.id }, body: JPEG }],
       [deliveryApi.photo, { id: photoId }],

@@ -59,7 +59,7 @@ export class Client {
   send<Spec extends Endpoint>(spec: Spec, { id = '', query, body }: Input<Spec> = {}): Promise<LightMyRequestResponse> {
     return this.server.app.inject({
       method: spec.method,
-      url: spec.path.replace(':id', id),
+      url: spec.path.replace(/:\w+/, id),
       headers: { authorization: `Bearer ${this.token}`, ...(spec.upload && { 'content-type': 'image/jpeg' }) },
       query,
       payload: body as object | undefined,

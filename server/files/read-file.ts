@@ -1,0 +1,49 @@
+import { isBlank } from '@fieldops/domain/imports/cells';
+import type { Findings } from '@fieldops/domain/imports/findings';
+import { chooseSheet, findHeader, type Header, type Sheet } from '@fieldops/domain/imports/header';
+import { type ImportKind, MAX_IMPORT_ROWS } from '@fieldops/domain/imports/kinds';
+import { type FileRow, rowReader } from '@fieldops/domain/imports/rows';
+import { refusal } from '@fieldops/domain/refusals';
+import { readCsv, tooManyRows } from './read-csv';
+import { readWorkbook } from './read-workbook';
+import { eachInSlices } from './slices';
+
+const ZIP = '504b0304';
+const WRONG_FORMATS: Record<string, string> = {
+  d0cf11e0: 'an old Excel file (.xls), or one with a password',
+  '25504446': 'a PDF',
+};
+
+async function readSheet(kind: ImportKind, bytes: Buffer): Promise<Sheet> {
+  if (bytes.length === 0) throw refusal('bad_file', 'The file is empty.');
+  const signature = bytes.toString('hex', 0, 4);
+  const wrong = WRONG_FORMATS[signature];
+  if (wrong) throw refusal('bad_file', `This is ${wrong}. Save the table as a plain xlsx or CSV UTF-8.`);
+  return signature === ZIP ? chooseSheet(kind, await readWorkbook(bytes)) : readCsv(kind, bytes);
+}
+
+export interface ReadFile<Kind extends ImportKind> {
+  sheetName: string | undefined;
+  header: Header;
+  /** Those that could be read. The faults of the others are in `errors`. */
+  rows: FileRow<Kind>[];
+}
+
+export async function readFile<Kind extends ImportKind>(
+  kind: Kind,
+  bytes: Buffer,
+  errors: Findings,
+): Promise<ReadFile<Kind>> {
+  const sheet = await readSheet(kind, bytes);
+  const header = findHeader(kind, sheet.rows);
+  const body = sheet.rows.slice(header.index + 1);
+  if (body.filter((cells) => !cells.every(isBlank)).length > MAX_IMPORT_ROWS) throw tooManyRows();
+
+  const read = rowReader(kind, sheet, header, errors);
+  const rows: FileRow<Kind>[] = [];
+  await eachInSlices(body, (cells, index) => {
+    const row = read(cells, header.index + index + 2);
+    if (row) rows.push(row);
+  });
+  return { sheetName: sheet.name, header, rows };
+}

@@ -1,0 +1,25 @@
+import type { Setup } from '@fieldops/domain/api/files';
+import type { Db } from '../db/tables';
+
+export async function readSetup(db: Db): Promise<Setup> {
+  const any = async (table: 'sites' | 'items' | 'locations'): Promise<boolean> =>
+    (await db.selectFrom(table).select('id').where('archived', '=', 0).limit(1).execute()).length > 0;
+  const ever = async (table: 'movements' | 'tasks'): Promise<boolean> =>
+    (await db.selectFrom(table).select('id').limit(1).execute()).length > 0;
+  const approved = await db
+    .selectFrom('users')
+    .select('id')
+    .where('role', '!=', 'admin')
+    .where('active', '=', 1)
+    .where('siteIds', '!=', JSON.stringify([]))
+    .limit(1)
+    .execute();
+  return {
+    site: await any('sites'),
+    items: await any('items'),
+    locations: await any('locations'),
+    stock: await ever('movements'),
+    workers: approved.length > 0,
+    task: await ever('tasks'),
+  };
+}
