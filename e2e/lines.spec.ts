@@ -61,8 +61,11 @@ test('what a full bin cannot take goes elsewhere, offline', async ({ line: { pag
   await admin.call(catalogApi.createLocation, { body: { siteId: task.siteId, code: 'C-1' } });
   await page.reload();
   await expect(shown(page, task.title)).toBeVisible();
-  await scanWhenAsked(page, 'Scan a bin or an item', 'C-1');
-  await expect(shown(page, 'Bin C-1')).toBeVisible();
+  // The task shows from the phone's copy at once, and the new bin only after the next pull.
+  await expect(async () => {
+    await page.keyboard.type('C-1\n');
+    await expect(shown(page, 'Bin C-1')).toBeVisible({ timeout: 2000 });
+  }).toPass();
   await press(page, 'Back');
   await page.context().setOffline(true);
   await openTask(page, task.title);

@@ -8,6 +8,7 @@ import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import regular from '@/assets/fonts/inter-400.ttf';
 import medium from '@/assets/fonts/inter-600.ttf';
 import heavy from '@/assets/fonts/inter-800.ttf';
+import { NoticeBar } from '@/components/notice-bar';
 import { OverrideSheet } from '@/components/override-sheet';
 import { Trouble } from '@/components/states';
 import { FONTS, PALETTES } from '@/constants/theme';
@@ -15,7 +16,8 @@ import { useColors } from '@/hooks/use-colors';
 import { NameScreen } from '@/screens/auth/name-screen';
 import { SignInScreen } from '@/screens/auth/sign-in-screen';
 import { MainNavigator } from '@/screens/main/main-navigator';
-import { queryClient, startApp, usePhone, useSession } from '@/stores/session';
+import { queryClient, usePhone, useSession } from '@/stores/session';
+import { startApp } from '@/stores/start';
 
 function Gate(): ReactElement | null {
   const status = useSession((state) => state.status);
@@ -26,6 +28,7 @@ function Gate(): ReactElement | null {
   return (
     <NavigationContainer documentTitle={{ enabled: false }}>
       <MainNavigator />
+      <NoticeBar />
       <OverrideSheet />
     </NavigationContainer>
   );

@@ -12,11 +12,14 @@ export function fixOf({ coords, timestamp }: Location.LocationObject): Fix {
   return { lat: coords.latitude, lng: coords.longitude, accuracy: Math.max(0, coords.accuracy ?? 0), at: timestamp };
 }
 
-/** Asks for permission once. Reports `undefined` if it is denied. Gives the function that stops the watch. */
+let asked = false;
+
+/** Asks for permission once a run. Reports `undefined` if it is denied. Gives the function that stops the watch. */
 export async function watchFixes(report: (fix: Fix | undefined) => void): Promise<() => void> {
   const standing = await Location.getForegroundPermissionsAsync();
-  const { granted } =
-    standing.status === 'undetermined' ? await Location.requestForegroundPermissionsAsync() : standing;
+  const asks = !standing.granted && standing.canAskAgain && !asked;
+  asked ||= asks;
+  const { granted } = asks ? await Location.requestForegroundPermissionsAsync() : standing;
   if (!granted) {
     report(undefined);
     return () => undefined;

@@ -1,6 +1,8 @@
 import type { CountDraft } from '@fieldops/domain/flows/count-flow';
+import type { ProofDraft } from '@fieldops/domain/flows/delivery-flow';
 import type { FreeMoveDraft } from '@fieldops/domain/flows/free-move-flow';
 import type { LineDraft } from '@fieldops/domain/flows/line-flow';
+import type { PickupDraft } from '@fieldops/domain/flows/pickup-flow';
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 import { records } from '@/services/storage';
@@ -13,7 +15,7 @@ export const FREE_MOVE = 'free-move';
 export interface SavedDraft {
   key: string;
   siteId: string;
-  draft: LineDraft | FreeMoveDraft | CountDraft;
+  draft: LineDraft | FreeMoveDraft | CountDraft | PickupDraft | ProofDraft;
   /** Chosen ahead, so that a draft whose change was saved just before a crash cannot be posted twice. */
   changeId: string;
 }

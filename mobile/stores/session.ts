@@ -1,15 +1,18 @@
 import type { Endpoint } from '@fieldops/domain/api/endpoint';
 import { peopleApi, type Session } from '@fieldops/domain/api/people';
 import { syncApi } from '@fieldops/domain/api/sync';
+import { tasksApi } from '@fieldops/domain/api/tasks';
 import { QueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
 import { CallError, type CallInput, connectTo, type Reply } from '@/services/api';
 import { watchServer } from '@/services/live';
+import { LocalPushService } from '@/services/push';
 import { files, photos, records, secrets } from '@/services/storage';
 import { readJson } from '@/services/storage-ports';
 import { loadDrafts } from './drafts';
+import { followNotices } from './notices';
 import { loadOverrides, withdrawQuestion } from './override';
 import { Phone, type PhoneState } from './phone';
 import { followPlace } from './place';
@@ -25,7 +28,7 @@ interface Credentials {
 }
 
 const KEY = 'session';
-let open: { credentials: Credentials; phone: Phone; stop(): void } | undefined;
+let open: { credentials: Credentials; phone: Phone; push: LocalPushService; stop(): void } | undefined;
 let closing: Promise<unknown> = Promise.resolve();
 
 export const useSession = create<{ status: 'starting' | 'signed-out' | 'signed-in'; notice?: string }>(() => ({
@@ -51,9 +54,12 @@ export async function ask<Spec extends Endpoint>(spec: Spec, input?: CallInput<S
     serverUrl: usePreferences.getState().serverUrl,
     token: undefined,
   };
+  const acceptedId = Object.is(spec, tasksApi.accept) && (input?.params as { id: string }).id;
+  if (acceptedId) asking?.push.expectAccepted(acceptedId);
   try {
     return await connectTo(serverUrl, token)(spec, input);
   } catch (error) {
+    if (acceptedId && error instanceof CallError && error.status !== 0) asking?.push.acceptRefused(acceptedId);
     if (asking && asking === open && error instanceof CallError && error.status === 401) endSession(error.message);
     throw error;
   }
@@ -66,28 +72,36 @@ export function refreshAll(): void {
 
 async function resume(credentials: Credentials): Promise<void> {
   const { serverUrl, token, userId } = credentials;
+  const push = new LocalPushService();
+  const reportWork = (): void => {
+    const { work } = usePhone.getState();
+    if (work) push.report(work);
+  };
   const phone = new Phone({
     ...{ userId, records, files, photos, call: connectTo(serverUrl, token), newId: randomUUID },
     show: (state) => usePhone.setState(state, true),
-    onPulled: () => void queryClient.invalidateQueries(undefined, { cancelRefetch: false }),
+    onPulled: () => {
+      reportWork();
+      void queryClient.invalidateQueries(undefined, { cancelRefetch: false });
+    },
     onSignedOut: endSession,
   });
   await Promise.all([phone.load(), loadRecentMoves(userId), loadOverrides(userId)]);
   await loadDrafts(userId, (id) => usePhone.getState().entries.some(({ change }) => change.id === id));
-  const stopWatching = watchServer(serverUrl, token, refreshAll);
   const foreground = AppState.addEventListener('change', (state) => state === 'active' && refreshAll());
-  const stopFollowing = followPlace();
-  const stop = (): void => {
-    stopFollowing();
-    stopWatching();
-    foreground?.remove();
-  };
-  open = { credentials, phone, stop };
+  const stops = [
+    () => foreground?.remove(),
+    watchServer(serverUrl, token, refreshAll),
+    followPlace(),
+    followNotices(push, (pushToken) => ask(peopleApi.updateMe, { body: { pushToken } })),
+  ];
+  open = { credentials, phone, push, stop: () => stops.forEach((stop) => stop()) };
   useSession.setState({ status: 'signed-in', notice: undefined });
-  void phone.sync();
+  // What the first round brings was there at the start, and raises no notice.
+  void phone.sync().then(reportWork);
 }
 
-export async function startApp(): Promise<void> {
+export async function restoreSession(): Promise<void> {
   await loadPreferences();
   const credentials = await readJson<Credentials>(secrets, KEY);
   if (credentials) await resume(credentials);

@@ -6,17 +6,18 @@ type Answer = 'granted' | 'denied';
 function newDevice() {
   return {
     /** What the person answers when asked. */
-    answers: { location: 'denied', background: 'denied', notices: 'granted' } as Record<Permission, Answer>,
+    answers: { location: 'denied', notices: 'granted' } as Record<Permission, Answer>,
     asked: [] as Permission[],
     position: { lat: 0, lng: 0 },
     watchers: new Set<(location: LocationObject) => void>(),
     /** The options of the background location updates that are running, by task name. */
     updates: new Map<string, object>(),
+    refusesUpdates: false,
     channels: [] as string[],
     notices: [] as { title: string; body: string }[],
   };
 }
-type Permission = 'location' | 'background' | 'notices';
+type Permission = 'location' | 'notices';
 
 /** The phone under the native stand-ins: tests set it and read it. */
 export const device = newDevice();
@@ -26,9 +27,11 @@ export function resetDevice(): void {
   Object.assign(device, newDevice());
 }
 
-export async function permission(name: Permission): Promise<{ status: string; granted: boolean }> {
+export async function permission(
+  name: Permission,
+): Promise<{ status: string; granted: boolean; canAskAgain: boolean }> {
   const status = device.asked.includes(name) ? device.answers[name] : 'undetermined';
-  return { status, granted: status === 'granted' };
+  return { status, granted: status === 'granted', canAskAgain: status !== 'denied' };
 }
 
 export function askPermission(name: Permission): ReturnType<typeof permission> {

@@ -17,7 +17,7 @@ jest.mock('expo-haptics', () => ({ ...jest.requireActual<object>('expo-haptics')
 
 jest.mock('expo-camera', () => ({
   CameraView: 'CameraView',
-  useCameraPermissions: () => [{ granted: true, status: 'granted' }, jest.fn()],
+  useCameraPermissions: () => [{ granted: true, status: 'granted' }, jest.fn(), jest.fn()],
 }));
 
 jest.mock('expo-secure-store', () => {
@@ -35,15 +35,17 @@ jest.mock('expo-location', () => ({
   Accuracy: jest.requireActual<{ LocationAccuracy: object }>('expo-location/build/Location.types').LocationAccuracy,
   getForegroundPermissionsAsync: () => mockPhone.permission('location'),
   requestForegroundPermissionsAsync: () => mockPhone.askPermission('location'),
-  getBackgroundPermissionsAsync: () => mockPhone.permission('background'),
-  requestBackgroundPermissionsAsync: () => mockPhone.askPermission('background'),
   getCurrentPositionAsync: async () => mockPhone.locationNow(),
   watchPositionAsync: async (_: object, watcher: (location: object) => void) => {
     mockPhone.device.watchers.add(watcher);
     watcher(mockPhone.locationNow());
     return { remove: () => mockPhone.device.watchers.delete(watcher) };
   },
-  startLocationUpdatesAsync: async (name: string, options: object) => void mockPhone.device.updates.set(name, options),
+  startLocationUpdatesAsync: async (name: string, options: object) => {
+    const { granted } = await mockPhone.permission('location');
+    if (!granted || mockPhone.device.refusesUpdates) throw new Error('Not authorized to use background location');
+    mockPhone.device.updates.set(name, options);
+  },
   hasStartedLocationUpdatesAsync: async (name: string) => mockPhone.device.updates.has(name),
   stopLocationUpdatesAsync: async (name: string) => {
     if (!mockPhone.device.updates.delete(name)) throw new Error(`Task '${name}' not found`);
