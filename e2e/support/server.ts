@@ -9,6 +9,7 @@ import { fileURLToPath } from 'node:url';
 export const ADMIN_PHONE = '+12025550100';
 const COMMAND = fileURLToPath(new URL('../../dist/fieldops.js', import.meta.url));
 const PATIENCE_MS = 20_000;
+const GREETINGS = { serve: 'Field Ops is at ', demo: 'The Field Ops demo is at ' };
 
 export interface Server {
   url: string;
@@ -18,10 +19,10 @@ export interface Server {
 }
 
 /** Runs the built command on an empty folder, and reads its console as an operator would. */
-export async function startServer(): Promise<Server> {
+export async function startServer(command: keyof typeof GREETINGS = 'serve'): Promise<Server> {
   const dataDir = await mkdtemp(join(tmpdir(), 'fieldops-e2e-'));
   // Nothing is inherited, so a developer's DATABASE_URL or webhook is never used.
-  const child = spawn(process.execPath, [COMMAND, 'serve'], {
+  const child = spawn(process.execPath, [COMMAND, command], {
     env: { PORT: '0', DATA_DIR: dataDir, ADMIN_PHONE, LOG_LEVEL: 'error' },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
@@ -51,7 +52,7 @@ export async function startServer(): Promise<Server> {
     throw new Error(`The server never printed "${prefix}". Has \`npm run build\` been run?`);
   };
   return {
-    url: await readAfter('Field Ops is at '),
+    url: await readAfter(GREETINGS[command]),
     nextCode: (phone) => readAfter(`Sign-in code for ${phone}: `),
     stop,
   };
