@@ -5,12 +5,13 @@ import { peopleApi } from '@fieldops/domain/api/people';
 import { stockApi } from '@fieldops/domain/api/stock';
 import { syncApi } from '@fieldops/domain/api/sync';
 import { MINUTE_MS } from '@fieldops/domain/limits';
+import { FULL_COUNT } from '@fieldops/domain/testing/full-count';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { findOnPath } from '../../scripts/run.mjs';
 import { startScratchCluster } from '../../scripts/scratch-postgres.mjs';
 import { type Command, emptyDatabase, openWarehouse, scratchFolder, serve } from '../testing/command';
 import { DIALECTS } from '../testing/databases';
-import { FULL_COUNT, Load } from '../testing/load';
+import { Load } from '../testing/load';
 import { startProxy } from '../testing/proxy';
 import { fates } from '../testing/warehouse';
 

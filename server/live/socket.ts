@@ -5,7 +5,7 @@ import type { FastifyInstance } from 'fastify';
 import type { Store } from '../db/store';
 import { Hub } from './hub';
 
-const MOST_SOCKETS = 5000;
+export const MOST_SOCKETS = 5000;
 const MOST_MESSAGE_BYTES = 1024;
 const HELLO_TIMEOUT_MS = 5000;
 const CLOSE_TRY_LATER = 1013;

@@ -7,9 +7,6 @@ import { findDiscrepancies } from '../stock/audit';
 import { type Command, type Environment, inDatabase } from './command';
 import { times, type Warehouse } from './warehouse';
 
-/** `npm run faults` sets this, to repeat each fault many more times. */
-export const FULL_COUNT = process.env.FAULTS === 'full';
-
 const PHONES = 16;
 const RETRY_MS = 20;
 
