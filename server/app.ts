@@ -1,6 +1,5 @@
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import { syncApi } from '@fieldops/domain/api/sync';
 import { changeSchema } from '@fieldops/domain/changes/change';
@@ -9,6 +8,7 @@ import { MAX_BODY_BYTES } from '@fieldops/domain/limits';
 import { refusal } from '@fieldops/domain/refusals';
 import Fastify, { type FastifyInstance, type FastifyServerOptions, LogController } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import * as z from 'zod';
 import { version } from '../package.json';
 import { authRoutes } from './auth/routes';
@@ -103,7 +103,9 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
     done();
   });
 
-  await app.register(helmet, { contentSecurityPolicy: SECURITY_POLICY });
+  // Fastify's own plugin for helmet would build the policy again for every request.
+  const secure = helmet({ contentSecurityPolicy: SECURITY_POLICY });
+  app.addHook('onRequest', (request, reply, done) => secure(request.raw, reply.raw, () => done()));
   // Calls carry a token and no cookie, so another origin gains nothing; but the demo hands out tokens.
   if (!demo) await app.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 7200 });
   await app.register(compress, { global: false });

@@ -2,7 +2,8 @@ import { hash, randomBytes } from 'node:crypto';
 import type { Session } from '@fieldops/domain/api/people';
 import { DAY_MS } from '@fieldops/domain/limits';
 import type { User } from '@fieldops/domain/people';
-import { prepared } from '../db/prepared';
+import { gathered, READS_AT_ONCE } from '../db/gathered';
+import { readerById } from '../db/prepared';
 import type { Store } from '../db/store';
 import type { Db } from '../db/tables';
 import { iso } from '../db/time';
@@ -15,18 +16,26 @@ export function digest(secret: string): string {
   return hash('sha256', secret, 'base64url');
 }
 
-const findSession = prepared((db, { tokenHash, now }: { tokenHash: string; now: string }) =>
+const selectSessions = readerById((db, tokenHashes) =>
   db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .selectAll('users')
-    .where('tokenHash', '=', tokenHash)
-    .where('expiresAt', '>', now),
+    .select(['tokenHash', 'expiresAt'])
+    .where('tokenHash', 'in', tokenHashes),
 );
 
-export async function userForToken(db: Db, token: string): Promise<User | undefined> {
-  const [row] = await findSession(db, { tokenHash: digest(token), now: iso() });
-  return row && toUser(row);
+export type UserForToken = (token: string) => Promise<User | undefined>;
+
+/** Calls that arrive together share a query. Nothing is remembered, so a deactivation holds at once on every server. */
+export function sessionReader(db: Db): UserForToken {
+  return gathered(async (tokens: string[]) => {
+    const [hashes, now] = [tokens.map(digest), iso()];
+    const users = new Map<string, User>();
+    for (const { tokenHash, expiresAt, ...row } of await selectSessions(db, hashes))
+      if (expiresAt > now) users.set(tokenHash, toUser(row));
+    return hashes.map((tokenHash) => users.get(tokenHash));
+  }, READS_AT_ONCE);
 }
 
 export async function startSession(db: Db, user: User): Promise<Session> {

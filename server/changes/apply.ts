@@ -51,15 +51,15 @@ export async function applyChange(
   const { content: change } = envelope;
   if (change instanceof Refusal && !envelope.identified) return refusedOutcome(envelope.id, change);
   if (siteId) await tx.holdSite(siteId);
-  const earlier = await earlierOutcome(tx.db, user.id, envelope);
+  const earlier = await earlierOutcome(tx, user.id, envelope);
   if (earlier) return earlier;
 
   const about = { userId: user.id, siteId: siteId ?? null, taskId: null, lineId: null };
   if (change instanceof Refusal) {
     if (siteId) await reportUnreadable(tx, user, siteId, envelope, change);
-    return keepOutcome(tx.db, envelope, about, change);
+    return keepOutcome(tx, envelope, about, change);
   }
-  if (!siteId) return keepOutcome(tx.db, envelope, about, refusal('not_found', 'What this change refers to'));
+  if (!siteId) return keepOutcome(tx, envelope, about, refusal('not_found', 'What this change refers to'));
 
   const moment = { actorId: user.id, at: envelope.at, phoneAt: iso(change.at) };
   const facts = await gatherFacts(tx, user, siteId, change, moment);
@@ -68,9 +68,9 @@ export async function applyChange(
   const taskId = facts.task?.id ?? null;
   if (plan instanceof Refusal) {
     await reportRefusal(tx, envelope, change, facts, plan);
-    return keepOutcome(tx.db, envelope, { ...about, taskId }, plan);
+    return keepOutcome(tx, envelope, { ...about, taskId }, plan);
   }
   await carryOut(tx, change, plan, facts, moment);
   await reportShortfall(tx, envelope, change, facts, plan);
-  return keepOutcome(tx.db, envelope, { ...about, taskId, lineId: change.kind === 'line' ? change.lineId : null });
+  return keepOutcome(tx, envelope, { ...about, taskId, lineId: change.kind === 'line' ? change.lineId : null });
 }

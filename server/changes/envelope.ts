@@ -1,12 +1,8 @@
 import { hash } from 'node:crypto';
 import { type Change, changeSchema } from '@fieldops/domain/changes/change';
-import { describeIssues, idField, uuidField } from '@fieldops/domain/fields';
-import type { User } from '@fieldops/domain/people';
+import { describeIssues, uuidField } from '@fieldops/domain/fields';
 import { Refusal, refusal } from '@fieldops/domain/refusals';
-import { siteIdOfBin } from '../catalog/locations';
-import type { Db } from '../db/tables';
 import { iso } from '../db/time';
-import { findTaskSummary } from '../tasks/queries';
 
 /** One change of a request, read as far as it can be. */
 export interface Envelope {
@@ -46,24 +42,4 @@ export function openEnvelope(raw: unknown, sentAt: string, now: number): Envelop
     at: iso(Math.max(0, now - Math.max(0, ageMs))),
     fields,
   };
-}
-
-/** The site whose lock the change needs, and whose supervisors hear of its refusal. */
-export async function siteOf(db: Db, user: User, { fields, content }: Envelope): Promise<string | undefined> {
-  const named = (field: string): string | undefined => {
-    // A field that its kind does not have must not choose the site.
-    const value = content instanceof Refusal ? fields[field] : (content as Record<string, unknown>)[field];
-    return value === undefined ? undefined : idField.safeParse(value).data;
-  };
-  const [taskId, changeId] = [named('taskId'), named('changeId')];
-  let siteId = taskId && (await findTaskSummary(db, taskId))?.siteId;
-  if (changeId)
-    siteId ??=
-      (await db.selectFrom('changes').select('siteId').where('id', '=', changeId).executeTakeFirst())?.siteId ??
-      undefined;
-  for (const field of ['fromLocationId', 'locationId', 'toLocationId']) {
-    const binId = siteId ? undefined : named(field);
-    if (binId) siteId = await siteIdOfBin(db, binId);
-  }
-  return siteId ?? user.siteIds[0];
 }

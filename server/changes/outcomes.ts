@@ -1,11 +1,11 @@
 import type { Outcome } from '@fieldops/domain/changes/change';
 import { type Refusal, refusal } from '@fieldops/domain/refusals';
-import { inChunks, inserter, prepared } from '../db/prepared';
+import { inserter, readerById } from '../db/prepared';
 import type { Db, Tables } from '../db/tables';
+import type { Lookup, Tx } from '../db/transaction';
 import type { Envelope } from './envelope';
 
-type OutcomeRow = Pick<Tables['changes'], 'id' | 'outcome' | 'code' | 'detail'>;
-const OUTCOME_COLUMNS = ['id', 'outcome', 'code', 'detail'] as const;
+type OutcomeRow = Pick<Tables['changes'], 'id' | 'outcome' | 'code' | 'detail' | 'userId' | 'fingerprint'>;
 
 function toOutcome({ id, outcome, code, detail }: OutcomeRow): Outcome {
   return code === null ? { id, outcome } : { id, outcome, code, detail: detail ?? '' };
@@ -15,20 +15,20 @@ export function refusedOutcome(id: string, cause: Refusal): Outcome {
   return { id, outcome: 'refused', code: cause.code, detail: cause.message };
 }
 
-const selectOutcome = prepared((db, { id }: { id: string }) =>
-  db
-    .selectFrom('changes')
-    .select([...OUTCOME_COLUMNS, 'userId', 'fingerprint'])
-    .where('id', '=', id),
+const selectOutcomes = readerById((db, ids) =>
+  db.selectFrom('changes').select(['id', 'outcome', 'code', 'detail', 'userId', 'fingerprint']).where('id', 'in', ids),
 );
+
+export const outcomesById: Lookup<OutcomeRow> = async (db, ids) =>
+  (await selectOutcomes(db, ids)).map((row) => [row.id, row]);
 
 /** A repeated id gets its first outcome, a refusal too. This is what makes sending again safe. */
 export async function earlierOutcome(
-  db: Db,
+  tx: Tx,
   userId: string,
   { id, fingerprint }: Envelope,
 ): Promise<Outcome | undefined> {
-  const [first] = await selectOutcome(db, { id });
+  const first = (await tx.load(outcomesById, [id])).get(id);
   if (!first) return undefined;
   return first.userId === userId && first.fingerprint === fingerprint
     ? toOutcome(first)
@@ -37,33 +37,20 @@ export async function earlierOutcome(
 
 const insertOutcomes = inserter('changes');
 
-export async function keepOutcome(
-  db: Db,
+export function keepOutcome(
+  tx: Tx,
   { id, fingerprint, at }: Envelope,
-  about: Pick<Tables['changes'], 'userId' | 'siteId' | 'taskId' | 'lineId'>,
+  { userId, siteId, taskId, lineId }: Pick<Tables['changes'], 'userId' | 'siteId' | 'taskId' | 'lineId'>,
   cause?: Refusal,
-): Promise<Outcome> {
-  const row = {
-    id,
-    outcome: cause ? ('refused' as const) : ('applied' as const),
-    code: cause?.code ?? null,
-    detail: cause?.message ?? null,
-  };
-  await insertOutcomes(db, [{ ...row, ...about, fingerprint, at, undoneBy: null }]);
+): Outcome {
+  const outcome = cause ? 'refused' : 'applied';
+  const [code, detail] = [cause?.code ?? null, cause?.message ?? null];
+  const row = { id, outcome, code, detail, userId, siteId, taskId, lineId, fingerprint, at, undoneBy: null } as const;
+  tx.defer(insertOutcomes, [row]);
+  tx.loaded(outcomesById).set(id, row);
   return toOutcome(row);
 }
 
 export async function outcomesOf(db: Db, userId: string, ids: readonly string[]): Promise<Outcome[]> {
-  const rows: OutcomeRow[] = [];
-  for (const chunk of inChunks(ids, 1000)) {
-    rows.push(
-      ...(await db
-        .selectFrom('changes')
-        .select(OUTCOME_COLUMNS)
-        .where('id', 'in', chunk)
-        .where('userId', '=', userId)
-        .execute()),
-    );
-  }
-  return rows.map(toOutcome);
+  return (await selectOutcomes(db, ids)).filter((row) => row.userId === userId).map(toOutcome);
 }

@@ -6,7 +6,7 @@ import type { Refusal } from '@fieldops/domain/refusals';
 import { levelChanges } from '@fieldops/domain/stock/transfers';
 import type { Tx } from '../db/transaction';
 import { openCase } from '../stock/cases';
-import { levelOf } from '../stock/site-stock';
+import { levelOf } from '../stock/lookups';
 import type { Envelope } from './envelope';
 
 // What a change leaves in the supervisor's Needs attention list.

@@ -4,7 +4,7 @@ import { isSupervisor, type User } from '@fieldops/domain/people';
 import { refusal } from '@fieldops/domain/refusals';
 import type { FastifyInstance, FastifyReply, FastifyRequest, RouteOptions } from 'fastify';
 import * as z from 'zod';
-import { userForToken } from '../auth/sessions';
+import { sessionReader } from '../auth/sessions';
 import type { Store } from '../db/store';
 
 type Parsed<Schema> = Schema extends z.ZodType ? z.output<Schema> : undefined;
@@ -31,8 +31,7 @@ export function bearerToken(request: FastifyRequest): string {
   return /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
 }
 
-async function admit(store: Store, spec: Endpoint, request: FastifyRequest): Promise<User> {
-  const user = await userForToken(store.db, bearerToken(request));
+function admit(spec: Endpoint, user: User | undefined): User {
   if (!user) throw refusal('signed_out');
   if (!user.active && spec.access !== 'courier') throw refusal('deactivated');
   if (spec.access === 'supervisor' && !isSupervisor(user))
@@ -60,6 +59,7 @@ function schemaOf(spec: Endpoint): object {
 
 export function createRouter(app: FastifyInstance, store: Store): Route {
   app.decorateRequest('user');
+  const userForToken = sessionReader(store.db);
   return (spec, handle, options) => {
     void app.register(async (scope) => {
       if (spec.upload) {
@@ -78,7 +78,8 @@ export function createRouter(app: FastifyInstance, store: Store): Route {
         bodyLimit: spec.upload?.maxBytes,
         // Before the body is read, so that a stranger cannot make the server hold one.
         onRequest: async (request) => {
-          if (spec.access !== 'anyone') request.setDecorator('user', await admit(store, spec, request));
+          if (spec.access !== 'anyone')
+            request.setDecorator('user', admit(spec, await userForToken(bearerToken(request))));
         },
         handler: async (request, reply) => {
           const { params, query } = request;

@@ -1,7 +1,7 @@
 import { LIVE_CLOSE_SIGNED_OUT, type LiveMessage } from '@fieldops/domain/api/sync';
 import type { User } from '@fieldops/domain/people';
 import type { WebSocket } from 'ws';
-import { userForToken } from '../auth/sessions';
+import { sessionReader, type UserForToken } from '../auth/sessions';
 import type { Store } from '../db/store';
 import { hears, userTopic } from './topics';
 
@@ -26,10 +26,14 @@ export class Hub {
   private readonly waiting = new Set<string>();
   private pause: NodeJS.Timeout | undefined;
 
-  constructor(private readonly store: Store) {}
+  private readonly userForToken: UserForToken;
+
+  constructor(store: Store) {
+    this.userForToken = sessionReader(store.db);
+  }
 
   async join(socket: WebSocket, token: string): Promise<void> {
-    const user = await userForToken(this.store.db, token);
+    const user = await this.userForToken(token);
     if (!user?.active) return socket.close(LIVE_CLOSE_SIGNED_OUT);
     if (socket.readyState !== socket.OPEN) return;
     const theirs = [...this.listeners].filter(([, listener]) => listener.user.id === user.id);
@@ -63,7 +67,7 @@ export class Hub {
   }
 
   private async recheck(socket: WebSocket, listener: Listener): Promise<void> {
-    const user = await userForToken(this.store.db, listener.token);
+    const user = await this.userForToken(listener.token);
     if (user?.active) listener.user = user;
     else socket.close(LIVE_CLOSE_SIGNED_OUT);
   }

@@ -1,10 +1,12 @@
 import type { PlaceFlag } from '@fieldops/domain/geo';
 import type { MovementKind } from '@fieldops/domain/stock/ledger';
-import { levelChanges, type Transfer } from '@fieldops/domain/stock/transfers';
-import { inChunks, inserter, prepared } from '../db/prepared';
-import { bit } from '../db/tables';
+import { levelChanges, levelKey, type Transfer } from '@fieldops/domain/stock/transfers';
+import { sql } from 'kysely';
+import { inserter, listed, type Writer, writer } from '../db/prepared';
+import { bit, type Tables } from '../db/tables';
 import { iso } from '../db/time';
 import { ROWS_PER_REVISION, type Tx } from '../db/transaction';
+import { levelsByKey, LISTED_LEVEL, unitsByBin } from './lookups';
 
 /** Who, why and when: what a ledger entry holds beside its transfer. */
 export interface Origin {
@@ -22,51 +24,56 @@ export type Entry = Transfer & Origin;
 
 const append = inserter('movements');
 
-const raise = inserter('stockLevels', (insert) =>
-  insert.onConflict((conflict) =>
-    conflict.columns(['locationId', 'itemId']).doUpdateSet((eb) => ({
-      qty: eb('stockLevels.qty', '+', eb.ref('excluded.qty')),
-      updatedAt: eb.ref('excluded.updatedAt'),
-      revision: eb.ref('excluded.revision'),
-    })),
-  ),
+type LevelRow = Omit<Tables['stockLevels'], 'qty'> & { delta: number };
+
+/** Taking more than there is, or from a level that does not exist, fails the table's check. */
+const upsertLevels = writer((db, levels: LevelRow[]) =>
+  db
+    .insertInto('stockLevels')
+    .columns(['locationId', 'itemId', 'siteId', 'updatedAt', 'revision', 'qty'])
+    .expression(
+      db
+        .selectFrom(listed(levels, 'delta', 'revision'))
+        .select(['locationId', 'itemId', 'siteId', 'updatedAt', 'revision', sql`delta + ${LISTED_LEVEL}`.as('qty')])
+        // Without a `where`, SQLite takes `on conflict` for the start of a join.
+        .where(sql.lit(true)),
+    )
+    .onConflict((conflict) =>
+      conflict.columns(['locationId', 'itemId']).doUpdateSet((eb) => ({
+        qty: eb.ref('excluded.qty'),
+        updatedAt: eb.ref('excluded.updatedAt'),
+        revision: eb.ref('excluded.revision'),
+      })),
+    ),
 );
 
-const lower = prepared(
-  (db, level: { locationId: string; itemId: string; qty: number; updatedAt: string; revision: number }) =>
-    db
-      .updateTable('stockLevels')
-      .set((eb) => ({ qty: eb('qty', '-', level.qty), updatedAt: level.updatedAt, revision: level.revision }))
-      .where('locationId', '=', level.locationId)
-      .where('itemId', '=', level.itemId)
-      .returning('qty'),
-);
+/** A statement may change a row only once, so the changes to each level are summed. */
+const moveLevels: Writer<LevelRow> = (db, levels) => {
+  const summed = new Map<string, LevelRow>();
+  for (const level of levels) {
+    const key = levelKey(level.locationId, level.itemId);
+    summed.set(key, { ...level, delta: level.delta + (summed.get(key)?.delta ?? 0) });
+  }
+  return upsertLevels(db, [...summed.values()]);
+};
+
+function addIfLoaded(loaded: Map<string, number | undefined>, key: string, delta: number): void {
+  if (loaded.has(key)) loaded.set(key, (loaded.get(key) ?? 0) + delta);
+}
 
 /** The only function that changes stock: it appends to the ledger and moves the levels by the same amounts. */
 export async function postEntries(tx: Tx, siteId: string, entries: readonly Entry[]): Promise<void> {
   const now = iso();
   let revision = await tx.holdSite(siteId);
-  for (const [index, changes] of inChunks(levelChanges(entries), ROWS_PER_REVISION).entries()) {
-    if (index > 0) revision = await tx.nextRevision(siteId);
-    const levels = changes.map(({ locationId, itemId, delta }) => ({
-      locationId,
-      itemId,
-      siteId,
-      qty: delta,
-      updatedAt: now,
-      revision,
-    }));
-    await raise(
-      tx.db,
-      levels.filter(({ qty }) => qty > 0),
-    );
-    for (const level of levels.filter(({ qty }) => qty < 0)) {
-      const lowered = await lower(tx.db, { ...level, qty: -level.qty });
-      if (lowered.length === 0) throw new Error('Stock was taken from a level that does not exist');
-    }
+  const changes = levelChanges(entries).filter(({ delta }) => delta !== 0);
+  for (const [index, { locationId, itemId, delta }] of changes.entries()) {
+    if (index > 0 && index % ROWS_PER_REVISION === 0) revision = await tx.nextRevision(siteId);
+    tx.defer(moveLevels, [{ locationId, itemId, siteId, delta, updatedAt: now, revision }]);
+    addIfLoaded(tx.loaded(levelsByKey), levelKey(locationId, itemId), delta);
+    addIfLoaded(tx.loaded(unitsByBin), locationId, delta);
   }
-  await append(
-    tx.db,
+  tx.defer(
+    append,
     entries.map((entry) => ({
       siteId,
       kind: entry.kind,

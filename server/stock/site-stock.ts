@@ -1,35 +1,18 @@
 import type { Item, Location } from '@fieldops/domain/catalog';
 import { levelChanges, levelKey, type StockView, type Transfer } from '@fieldops/domain/stock/transfers';
-import { UNITS } from '../catalog/in-use';
-import { findItem } from '../catalog/items';
-import { findLocation } from '../catalog/locations';
-import { prepared } from '../db/prepared';
-import type { Db } from '../db/tables';
-import type { Tx } from '../db/transaction';
+import type { Lookup, Tx } from '../db/transaction';
 import { absorbInto, type CoveringCount, countsAfter, type Moment } from './late-movements';
 import { type Origin, postEntries } from './ledger';
+import { binsById, itemsById, levelsByKey, unitsByBin } from './lookups';
 
-const selectLevel = prepared((db, level: { locationId: string; itemId: string }) =>
-  db
-    .selectFrom('stockLevels')
-    .select('qty')
-    .where('locationId', '=', level.locationId)
-    .where('itemId', '=', level.itemId),
-);
-const selectUnits = prepared((db, { locationId }: { locationId: string }) =>
-  db.selectFrom('stockLevels').select(UNITS).where('locationId', '=', locationId),
-);
-
-export async function levelOf(db: Db, locationId: string, itemId: string): Promise<number> {
-  return (await selectLevel(db, { locationId, itemId }))[0]?.qty ?? 0;
-}
+export { levelOf } from './lookups';
 
 /** The part of a locked site that one change touches: read once, shown to the rules, then written. */
 export class SiteStock implements StockView {
   private readonly bins = new Map<string, Location | undefined>();
   private readonly items = new Map<string, Item | undefined>();
-  private readonly levels = new Map<string, number>();
-  private readonly units = new Map<string, number>();
+  private readonly levels = new Map<string, number | undefined>();
+  private readonly units = new Map<string, number | undefined>();
   private counts = new Map<string, CoveringCount>();
 
   constructor(
@@ -53,33 +36,52 @@ export class SiteStock implements StockView {
     return this.units.get(locationId) ?? 0;
   }
 
-  async loadRecords(binIds: Iterable<string>, itemIds: Iterable<string>): Promise<void> {
-    const { tx } = this;
-    for (const id of binIds) this.bins.set(id, await tx.memo(`bin ${id}`, () => findLocation(tx.db, id)));
-    for (const id of itemIds) this.items.set(id, await tx.memo(`item ${id}`, () => findItem(tx.db, id)));
+  private async copy<Value>(
+    lookup: Lookup<Value>,
+    keys: string[],
+    into: Map<string, Value | undefined>,
+  ): Promise<void> {
+    const values = await this.tx.load(lookup, keys);
+    for (const key of keys) into.set(key, values.get(key));
   }
 
-  async loadUnits(binIds: Iterable<string>): Promise<void> {
-    for (const locationId of binIds)
-      this.units.set(locationId, (await selectUnits(this.tx.db, { locationId }))[0]?.units ?? 0);
+  async loadRecords(binIds: string[], itemIds: string[]): Promise<void> {
+    await this.copy(binsById, binIds, this.bins);
+    await this.copy(itemsById, itemIds, this.items);
+  }
+
+  loadUnits(binIds: string[]): Promise<void> {
+    return this.copy(unitsByBin, binIds, this.units);
+  }
+
+  /** Their bins and items, what their sources hold, and how full their destinations are. */
+  async loadChecked(transfers: readonly Transfer[]): Promise<void> {
+    const [sources, sourceLevels, destinations]: [string[], string[], string[]] = [[], [], []];
+    for (const { itemId, fromLocationId, toLocationId } of transfers) {
+      if (toLocationId !== null) destinations.push(toLocationId);
+      if (fromLocationId === null) continue;
+      sources.push(fromLocationId);
+      sourceLevels.push(levelKey(fromLocationId, itemId));
+    }
+    await this.loadRecords(
+      [...sources, ...destinations],
+      transfers.map(({ itemId }) => itemId),
+    );
+    await this.copy(levelsByKey, sourceLevels, this.levels);
+    await this.loadUnits(destinations.filter((id) => typeof this.location(id)?.capacity === 'number'));
   }
 
   /** Where an approved count has since replaced a level, the transfers are judged on the record that it replaced. */
   async loadFor(transfers: readonly Transfer[], moment: Moment): Promise<void> {
+    await this.loadChecked(transfers);
     const changes = levelChanges(transfers);
-    const binIds = new Set(changes.map(({ locationId }) => locationId));
-    await this.loadRecords(binIds, new Set(transfers.map(({ itemId }) => itemId)));
-    await this.loadUnits([...binIds].filter((id) => typeof this.location(id)?.capacity === 'number'));
-    this.counts = await countsAfter(this.tx, this.siteId, binIds, moment);
-    for (const { locationId, itemId, delta } of changes) {
+    this.counts = await countsAfter(this.tx, this.siteId, new Set(changes.map(({ locationId }) => locationId)), moment);
+    for (const { locationId, itemId } of changes) {
       const key = levelKey(locationId, itemId);
       const count = this.counts.get(key);
-      if (count?.state === 'approved') {
-        this.levels.set(key, Math.max(0, count.systemQty));
-        this.units.set(locationId, this.unitsIn(locationId) - count.countedQty + count.systemQty);
-      } else if (delta < 0) {
-        this.levels.set(key, await levelOf(this.tx.db, locationId, itemId));
-      }
+      if (count?.state !== 'approved') continue;
+      this.levels.set(key, Math.max(0, count.systemQty));
+      this.units.set(locationId, this.unitsIn(locationId) - count.countedQty + count.systemQty);
     }
   }
 

@@ -1,7 +1,8 @@
 import type { Delta, SiteDelta } from '@fieldops/domain/api/sync';
+import { type SelectQueryBuilder, sql } from 'kysely';
 import { ITEM_COLUMNS, LOCATION_COLUMNS, toLocation } from '../catalog/rows';
 import { prepared } from '../db/prepared';
-import type { Db } from '../db/tables';
+import type { Db, Tables } from '../db/tables';
 
 const PAGE_ROWS = 10_000;
 const NO_LIMIT = 2 ** 31 - 1;
@@ -9,36 +10,33 @@ const NO_LIMIT = 2 ** 31 - 1;
 type Window = { siteId: string; after: number; until: number; limit: number };
 type Stream<Row> = (db: Db, window: Window) => Promise<(Row & { revision: number })[]>;
 
-const changedItems = prepared((db, window: Window) =>
-  db
-    .selectFrom('items')
-    .select([...ITEM_COLUMNS, 'archived', 'revision'])
-    .where('revision', '>', window.after)
-    .where('revision', '<=', window.until)
-    .orderBy('revision')
-    .limit(window.limit),
-);
-const changedBins = prepared((db, window: Window) =>
+/** The rows of a query that changed within a window of revisions, oldest first. */
+function stream<From extends keyof Tables, Row>(
+  source: (db: Db, siteId: string) => SelectQueryBuilder<Tables, From, Row>,
+): Stream<Row> {
+  const revision = sql.ref<number>('revision');
+  return prepared((db, { siteId, after, until, limit }: Window) =>
+    source(db, siteId)
+      .select(revision.as('revision'))
+      .where(revision, '>', after)
+      .where(revision, '<=', until)
+      .orderBy(revision)
+      .limit(limit)
+      .$castTo<Row & { revision: number }>(),
+  );
+}
+
+const changedItems = stream((db) => db.selectFrom('items').select([...ITEM_COLUMNS, 'archived']));
+const changedBins = stream((db, siteId) =>
   db
     .selectFrom('locations')
-    .select([...LOCATION_COLUMNS, 'archived', 'revision'])
-    .where('siteId', '=', window.siteId)
-    .where('revision', '>', window.after)
-    .where('revision', '<=', window.until)
-    .orderBy('revision')
-    .limit(window.limit),
+    .select([...LOCATION_COLUMNS, 'archived'])
+    .where('siteId', '=', siteId),
 );
-const changedLevels = prepared((db, window: Window) =>
-  db
-    .selectFrom('stockLevels')
-    .select(['locationId', 'itemId', 'qty', 'revision'])
-    .where('siteId', '=', window.siteId)
-    .where('revision', '>', window.after)
-    .where('revision', '<=', window.until)
-    .orderBy('revision')
-    .limit(window.limit),
+const changedLevels = stream((db, siteId) =>
+  db.selectFrom('stockLevels').select(['locationId', 'itemId', 'qty']).where('siteId', '=', siteId),
 );
-const changedClaims = prepared((db, window: Window) =>
+const changedClaims = stream((db, siteId) =>
   db
     .selectFrom('taskLines')
     .innerJoin('tasks', 'tasks.id', 'taskLines.taskId')
@@ -50,27 +48,22 @@ const changedClaims = prepared((db, window: Window) =>
       'fromLocationId as locationId',
       'itemId',
       'claimedQty as qty',
-      'revision',
     ])
-    .where('taskLines.siteId', '=', window.siteId)
-    .where('revision', '>', window.after)
-    .where('revision', '<=', window.until)
+    .where('taskLines.siteId', '=', siteId)
     .where('type', 'in', ['move', 'pick'])
-    .orderBy('revision')
-    .limit(window.limit)
     .$narrowType<{ locationId: string; itemId: string }>(),
 );
 
 /** About a page of rows. A page ends between revisions, so `until` is a cursor that skips nothing. */
 async function readPage<Row>(
   db: Db,
-  stream: Stream<Row>,
+  changed: Stream<Row>,
   window: Omit<Window, 'limit'>,
 ): Promise<{ rows: (Row & { revision: number })[]; until: number }> {
-  const rows = await stream(db, { ...window, limit: PAGE_ROWS });
+  const rows = await changed(db, { ...window, limit: PAGE_ROWS });
   const until = rows[PAGE_ROWS - 1]?.revision;
   if (until === undefined) return { rows, until: window.until };
-  const last = await stream(db, { ...window, after: until - 1, until, limit: NO_LIMIT });
+  const last = await changed(db, { ...window, after: until - 1, until, limit: NO_LIMIT });
   return { rows: [...rows.filter(({ revision }) => revision < until), ...last], until };
 }
 
@@ -114,9 +107,9 @@ export async function siteSince(
   changedAt: { site: number; bins: number; claims: number },
 ): Promise<Paged<SiteDelta>> {
   let until = changedAt.site;
-  const read = async <Row>(stream: Stream<Row>, lastChange: number): Promise<(Row & { revision: number })[]> => {
+  const read = async <Row>(changed: Stream<Row>, lastChange: number): Promise<(Row & { revision: number })[]> => {
     if (lastChange <= after) return [];
-    const page = await readPage(db, stream, { siteId, after, until });
+    const page = await readPage(db, changed, { siteId, after, until });
     until = page.until;
     return page.rows;
   };

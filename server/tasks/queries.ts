@@ -11,8 +11,9 @@ import {
 } from '@fieldops/domain/tasks/task';
 import type { SelectQueryBuilder } from 'kysely';
 import { orNone, type Page, pageOf } from '../db/paging';
-import { prepared } from '../db/prepared';
+import { prepared, readerById } from '../db/prepared';
 import type { Db, Tables } from '../db/tables';
+import type { Lookup } from '../db/transaction';
 import { nameOfUserId, siteIdsFor } from '../people/users';
 
 // The delivery code is not among these, so no list or pull can leak it.
@@ -56,9 +57,9 @@ export function asSeenBy<Shown extends TaskSummary>(user: User, task: Shown): Sh
   return isSupervisor(user) || (task.assigneeId === user.id && isHeld(task.status)) ? task : withoutCustomer(task);
 }
 
-const selectTask = prepared((db, { id }: { id: string }) => selectTasks(db).where('id', '=', id));
+const selectSummaries = readerById((db, ids) => selectTasks(db).where('id', 'in', ids));
 
-const selectLines = prepared((db, { taskId }: { taskId: string }) =>
+const selectLines = readerById((db, taskIds) =>
   db
     .selectFrom('taskLines')
     .leftJoin('items', 'items.id', 'taskLines.itemId')
@@ -83,37 +84,34 @@ const selectLines = prepared((db, { taskId }: { taskId: string }) =>
       'state',
       'source.pathOrder',
     ])
-    .where('taskId', '=', taskId)
+    .where('taskId', 'in', taskIds)
     .where('removed', '=', 0)
     .orderBy('position'),
 );
 
 /** Picks and counts follow the path. Other lines keep their order, since one may feed the next. */
-export async function withTaskLines(db: Db, task: TaskSummary): Promise<Task> {
-  const rows = await selectLines(db, { taskId: task.id });
-  if (task.type === 'pick' || task.type === 'reconcile') rows.sort((a, b) => (a.pathOrder ?? 0) - (b.pathOrder ?? 0));
-  return { ...task, lines: rows.map(({ pathOrder: _, ...line }): TaskLine => line) };
+export async function withAllLines(db: Db, summaries: TaskSummary[]): Promise<Task[]> {
+  const allRows = await selectLines(
+    db,
+    summaries.map(({ id }) => id),
+  );
+  return summaries.map((task) => {
+    const rows = allRows.filter(({ taskId }) => taskId === task.id);
+    if (task.type === 'pick' || task.type === 'reconcile') rows.sort((a, b) => (a.pathOrder ?? 0) - (b.pathOrder ?? 0));
+    return { ...task, lines: rows.map(({ pathOrder: _, ...line }): TaskLine => line) };
+  });
 }
 
-export async function findTaskSummary(db: Db, id: string): Promise<TaskSummary | undefined> {
-  return (await selectTask(db, { id }))[0];
+async function findTasks(db: Db, ids: string[]): Promise<Task[]> {
+  return withAllLines(db, await selectSummaries(db, ids));
 }
 
-export async function findTask(db: Db, id: string): Promise<Task | undefined> {
-  const task = await findTaskSummary(db, id);
-  return task && withTaskLines(db, task);
-}
+export const tasksById: Lookup<Task> = async (db, ids) => (await findTasks(db, ids)).map((task) => [task.id, task]);
 
 export async function taskById(db: Db, id: string): Promise<Task> {
-  const task = await findTask(db, id);
+  const [task] = await findTasks(db, [id]);
   if (!task) throw refusal('not_found', 'That task');
   return task;
-}
-
-export async function withAllLines(db: Db, summaries: TaskSummary[]): Promise<Task[]> {
-  const tasks: Task[] = [];
-  for (const summary of summaries) tasks.push(await withTaskLines(db, summary));
-  return tasks;
 }
 
 const selectHeld = prepared((db, { userId }: { userId: string }) =>

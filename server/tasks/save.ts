@@ -2,9 +2,10 @@ import type { Progress } from '@fieldops/domain/changes/task-rules';
 import type { PlaceFlag } from '@fieldops/domain/geo';
 import { claimedQty, isHeld } from '@fieldops/domain/tasks/states';
 import type { Task, TaskLine } from '@fieldops/domain/tasks/task';
-import { inserter, prepared } from '../db/prepared';
+import { inserter, updater } from '../db/prepared';
 import { iso } from '../db/time';
 import type { Tx } from '../db/transaction';
+import { tasksById } from './queries';
 
 export interface Author {
   actorId: string;
@@ -13,34 +14,11 @@ export interface Author {
   overrideNote?: string | null;
 }
 
-const updateTask = prepared(
-  (db, task: Pick<Task, 'id' | 'status' | 'assigneeId' | 'version' | 'linesFinished' | 'arrivedAt' | 'updatedAt'>) =>
-    db
-      .updateTable('tasks')
-      .set({
-        status: task.status,
-        assigneeId: task.assigneeId,
-        version: task.version,
-        linesFinished: task.linesFinished,
-        arrivedAt: task.arrivedAt,
-        updatedAt: task.updatedAt,
-      })
-      .where('id', '=', task.id),
-);
+type TaskRow = Pick<Task, 'id' | 'status' | 'assigneeId' | 'version' | 'linesFinished' | 'arrivedAt' | 'updatedAt'>;
+const updateTasks = updater<TaskRow>('tasks', 'version', 'linesFinished');
 
-const updateLine = prepared(
-  (db, line: Pick<TaskLine, 'id' | 'doneQty' | 'state' | 'shortReason'> & { claimedQty: number; revision: number }) =>
-    db
-      .updateTable('taskLines')
-      .set({
-        doneQty: line.doneQty,
-        state: line.state,
-        shortReason: line.shortReason,
-        claimedQty: line.claimedQty,
-        revision: line.revision,
-      })
-      .where('id', '=', line.id),
-);
+type LineRow = Pick<TaskLine, 'id' | 'doneQty' | 'state' | 'shortReason'> & { claimedQty: number; revision: number };
+const updateLines = updater<LineRow>('taskLines', 'doneQty', 'claimedQty', 'revision');
 
 const insertEvents = inserter('taskEvents');
 
@@ -54,28 +32,22 @@ export async function saveProgress(
   const { id, siteId, status, assigneeId, linesFinished, arrivedAt } = after;
   const revision = await tx.holdSite(siteId);
   const stamp = { version: before.version + 1, updatedAt: iso() };
-  await updateTask(tx.db, { id, status, assigneeId, linesFinished, arrivedAt, ...stamp });
+  tx.defer(updateTasks, [{ id, status, assigneeId, linesFinished, arrivedAt, ...stamp }]);
 
   for (const [index, line] of after.lines.entries()) {
     const old = before.lines[index] ?? line;
     const claimed = claimedQty(after, line);
     if (claimed !== claimedQty(before, old)) await tx.mark(siteId, 'claims');
     else if (line === old) continue;
-    await updateLine(tx.db, {
-      id: line.id,
-      doneQty: line.doneQty,
-      state: line.state,
-      shortReason: line.shortReason,
-      claimedQty: claimed,
-      revision,
-    });
+    const { doneQty, state, shortReason } = line;
+    tx.defer(updateLines, [{ id: line.id, doneQty, state, shortReason, claimedQty: claimed, revision }]);
   }
 
   const released = isHeld(before.status) && (status === 'cancelled' || assigneeId !== before.assigneeId);
   // The flag goes on the step that says what was done, not on the start or finish around it.
   const flagged = steps.find(({ note }) => note !== null) ?? steps.at(-1);
-  await insertEvents(
-    tx.db,
+  tx.defer(
+    insertEvents,
     steps.map((step) => ({
       taskId: id,
       actorId: author.actorId,
@@ -91,5 +63,7 @@ export async function saveProgress(
     await tx.db.deleteFrom('pings').where('taskId', '=', id).execute();
   if (before.status === 'open' || status === 'open') await tx.mark(siteId, 'pool');
   for (const workerId of [before.assigneeId, assigneeId]) if (workerId) await tx.mark(siteId, `worker:${workerId}`);
-  return { ...after, ...stamp };
+  const saved = { ...after, ...stamp };
+  tx.loaded(tasksById).set(id, saved);
+  return saved;
 }
