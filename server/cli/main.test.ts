@@ -1,5 +1,6 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { version } from '../../package.json';
 import { emptyDatabase, fieldops, inDatabase, openWarehouse, scratchFolder, serve } from '../testing/command';
@@ -63,6 +64,12 @@ test('so does a database that cannot be opened, and its password is not shown', 
     expect(stderr).toContain('Cannot open the database');
     expect(stderr).not.toContain('secret');
   }
+});
+
+test('a database that a newer version has migrated is refused, and not called corrupt', async () => {
+  const env = await emptyDatabase();
+  await inDatabase(env, ({ db }) => sql`insert into kysely_migration values ('999-later', '2999')`.execute(db));
+  expect(await fieldops(['serve'], env)).toMatchObject({ code: 1, stderr: expect.stringContaining('a newer version') });
 });
 
 test('check fails for a missing database, passes a sound one, and names a level that has drifted', async () => {
