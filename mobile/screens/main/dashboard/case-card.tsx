@@ -10,6 +10,7 @@ import { Words } from '@/components/words';
 import { useColors } from '@/hooks/use-colors';
 import { useServerAction } from '@/hooks/use-server';
 import { shortTime } from '@/services/times';
+import { RefusedProof } from './refused-proof';
 
 const ACTION_LABELS: Record<SettleAction, string> = { record: 'Record it', count: 'Raise a count', dismiss: 'Dismiss' };
 
@@ -46,6 +47,7 @@ export function CaseCard({ entry }: { entry: Case }): ReactElement {
       {open && (
         <Sheet title={entry.kind === 'refusal' ? 'Settle a refused change' : 'Settle a shortfall'} onClose={close}>
           <Row {...facts}>{why}</Row>
+          {entry.kind === 'refusal' && entry.taskId && <RefusedProof entry={entry} />}
           <Field label="Note" placeholder="Needed to dismiss" value={note} error={noteError} onChangeText={setNote} />
           <Trouble error={settle.error} />
           {entry.actions.map((action, index) => (

@@ -38,7 +38,7 @@ export function Drivers({ siteId }: { siteId: string }): ReactElement | null {
               onPress={() => routes.navigate('TaskDetail', { taskId })}
             >
               <Words kind="small" tone={ping ? 'muted' : 'warning'}>
-                {ping ? `Last seen ${shortTime(ping.at)} at ${pointWords(ping.lat, ping.lng)}` : 'No location yet'}
+                {ping ? `Last seen ${shortTime(ping.at)}\n${pointWords(ping.lat, ping.lng)}` : 'No location yet'}
               </Words>
             </Row>
           ))}

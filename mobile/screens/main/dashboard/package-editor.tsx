@@ -32,37 +32,39 @@ export function PackageEditor({ packages, nextBarcode, errors, onChange }: Packa
   }
 
   return (
-    <Section title="Packages">
+    <>
       {packages.length > 0 && (
-        <Card>
-          {packages.map(({ key, barcode, worked }, index) => (
-            <Row
-              key={key}
-              icon="cube-outline"
-              title={barcode}
-              end={
-                worked ? (
-                  <Pill icon="lock-closed-outline" label="Finished" />
-                ) : (
-                  <IconButton
-                    icon="trash-outline"
-                    tone="error"
-                    label={`Remove ${barcode}`}
-                    onPress={() =>
-                      onChange((current) => ({ packages: current.packages.filter((each) => each.key !== key) }))
-                    }
-                  />
-                )
-              }
-            >
-              {errorAt(index) && (
-                <Words role="alert" kind="small" tone="error">
-                  {errorAt(index)}
-                </Words>
-              )}
-            </Row>
-          ))}
-        </Card>
+        <Section title="Packages">
+          <Card>
+            {packages.map(({ key, barcode, worked }, index) => (
+              <Row
+                key={key}
+                icon="cube-outline"
+                title={barcode}
+                end={
+                  worked ? (
+                    <Pill icon="lock-closed-outline" label="Finished" />
+                  ) : (
+                    <IconButton
+                      icon="trash-outline"
+                      tone="error"
+                      label={`Remove ${barcode}`}
+                      onPress={() =>
+                        onChange((current) => ({ packages: current.packages.filter((each) => each.key !== key) }))
+                      }
+                    />
+                  )
+                }
+              >
+                {errorAt(index) && (
+                  <Words role="alert" kind="small" tone="error">
+                    {errorAt(index)}
+                  </Words>
+                )}
+              </Row>
+            ))}
+          </Card>
+        </Section>
       )}
       <Field
         label="Package barcode"
@@ -83,6 +85,6 @@ export function PackageEditor({ packages, nextBarcode, errors, onChange }: Packa
       ) : (
         <ScanButton onCode={add} />
       )}
-    </Section>
+    </>
   );
 }

@@ -42,6 +42,6 @@ export function ProofPhoto({ photoId }: { photoId: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  frame: { aspectRatio: 4 / 3, borderRadius: 12, overflow: 'hidden', justifyContent: 'center' },
+  frame: { aspectRatio: 1, borderRadius: 12, overflow: 'hidden', justifyContent: 'center' },
   photo: { width: '100%', height: '100%' },
 });

@@ -1,3 +1,4 @@
+import { payloadOf } from '@fieldops/domain/barcode/reader';
 import { hasWork, type Task, type TaskLine, type TaskType } from '@fieldops/domain/tasks/task';
 import {
   LINE_FIELDS,
@@ -63,7 +64,7 @@ export function emptyLine(): LineDraft {
 }
 
 export function newPackage(code: string): PackageDraft {
-  return { key: `new-${linesMade++}`, barcode: code.trim(), worked: false };
+  return { key: `new-${linesMade++}`, barcode: payloadOf(code), worked: false };
 }
 
 function chosen(id: string | null, title: string | null): PickerOption | null {

@@ -1,9 +1,10 @@
 import type { TaskSummary } from '@fieldops/domain/tasks/task';
 import { plural } from '@fieldops/domain/words';
 
-export function progressWords({ assigneeName, linesFinished, lineCount }: TaskSummary): string {
+export function progressWords({ type, assigneeName, linesFinished, lineCount, where }: TaskSummary): string {
   const who = assigneeName ?? 'Open pool';
-  return lineCount > 0 ? `${who} · ${linesFinished} of ${plural(lineCount, 'line')}` : who;
+  if (type === 'delivery') return `${who} · ${where}`;
+  return `${who} · ${linesFinished} of ${plural(lineCount, type === 'pickup' ? 'package' : 'line')}`;
 }
 
 /** Four decimals are good to about 10 m. */
