@@ -270,8 +270,3 @@ export function stepLine(draft: LineDraft, event: LineEvent, facts: LineFacts): 
 export function runsByLines({ type }: Pick<Task, 'type'>): boolean {
   return type === 'move' || type === 'putaway' || type === 'pick';
 }
-
-/** The task types that the app has a screen for. */
-export function runsOnPhone(task: Pick<Task, 'type'>): boolean {
-  return runsByLines(task) || task.type === 'reconcile';
-}

@@ -7,11 +7,14 @@ import { Across, Card, Pill, Row } from './card';
 export function TaskCard({
   task,
   detail,
+  pills,
   onPress,
   children,
 }: {
   task: TaskSummary;
   detail: string;
+  /** Shown after the status and the due time. */
+  pills?: ReactNode;
   onPress?(): void;
   children?: ReactNode;
 }): ReactElement {
@@ -21,6 +24,7 @@ export function TaskCard({
         <Across wrap>
           <Pill label={STATUS_WORDS[task.status]} tone={STATUS_TONES[task.status]} />
           <Pill label={`Due ${shortTime(task.dueAt)}`} icon="time-outline" />
+          {pills}
         </Across>
       </Row>
       {children}

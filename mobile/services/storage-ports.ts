@@ -15,6 +15,12 @@ export interface PhotoShelf {
   remove(id: string): Promise<void>;
 }
 
+/** What the camera and the image tools leave behind, by its address. */
+export interface ScratchFiles {
+  read(uri: string): Promise<ArrayBuffer>;
+  discard(uri: string): void;
+}
+
 export async function readJson<Value>(shelf: Shelf, key: string): Promise<Value | undefined> {
   const text = await shelf.read(key);
   return text === null ? undefined : JSON.parse(text);

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { File, Paths } from 'expo-file-system';
 import * as SecureStore from 'expo-secure-store';
-import type { ListedShelf, PhotoShelf, Shelf } from './storage-ports';
+import type { ListedShelf, PhotoShelf, ScratchFiles, Shelf } from './storage-ports';
 
 /** Small values, each written whole or not at all. */
 export const records: ListedShelf = {
@@ -34,6 +34,11 @@ export async function photoUri(id: string): Promise<string | null> {
   const file = fileOf(photoName(id));
   return file.exists ? file.uri : null;
 }
+
+export const scratchFiles: ScratchFiles = {
+  read: (uri) => new File(uri).arrayBuffer(),
+  discard: (uri) => new File(uri).delete(),
+};
 
 export const secrets: Shelf = {
   read: (key) => SecureStore.getItemAsync(key),

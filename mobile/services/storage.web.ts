@@ -1,5 +1,5 @@
 import { del, get, keys, set } from 'idb-keyval';
-import type { ListedShelf, PhotoShelf, Shelf } from './storage-ports';
+import type { ListedShelf, PhotoShelf, ScratchFiles, Shelf } from './storage-ports';
 
 // IndexedDB says when a write has committed; localStorage keeps it in memory for seconds.
 export const records: ListedShelf = {
@@ -21,3 +21,8 @@ export async function photoUri(id: string): Promise<string | null> {
   const bytes = await photos.read(id);
   return bytes && URL.createObjectURL(new Blob([bytes], { type: 'image/jpeg' }));
 }
+
+export const scratchFiles: ScratchFiles = {
+  read: async (uri) => (await fetch(uri)).arrayBuffer(),
+  discard: (uri) => URL.revokeObjectURL(uri),
+};

@@ -1,12 +1,14 @@
 import type { Verdict } from '@fieldops/domain/flows/verdict';
-import { type BarcodeSettings, CameraView, useCameraPermissions } from 'expo-camera';
+import { type BarcodeSettings, CameraView } from 'expo-camera';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useCameraAccess } from '@/hooks/use-camera-access';
 import { useColors } from '@/hooks/use-colors';
 import { type CodeTaker, createCameraLatch } from '@/services/camera-latch';
 import { setPreferences, usePreferences } from '@/stores/preferences';
 import { IconButton } from '../button';
 import { Card, Row } from '../card';
+import { NoCamera } from '../no-camera';
 
 const SYMBOLOGIES: BarcodeSettings = {
   barcodeTypes: ['code128', 'code39', 'qr', 'datamatrix', 'ean13', 'ean8', 'upc_a', 'upc_e', 'itf14'],
@@ -21,9 +23,8 @@ interface ViewfinderProps extends CodeTaker {
 export function Viewfinder({ tone, onDenied, ...taker }: ViewfinderProps): ReactElement {
   const colors = useColors();
   const cameraOn = usePreferences((state) => state.cameraOn);
-  const [permission, askPermission] = useCameraPermissions();
+  const { granted, denied, allow, onMountError } = useCameraAccess(cameraOn);
   const [torch, setTorch] = useState(false);
-  const [broken, setBroken] = useState(false);
   // On the web the camera keeps its first handler.
   const latest = useRef<CodeTaker | undefined>(undefined);
   const [sight] = useState(() => createCameraLatch(() => latest.current));
@@ -31,24 +32,9 @@ export function Viewfinder({ tone, onDenied, ...taker }: ViewfinderProps): React
     latest.current = taker;
     return () => void (latest.current = undefined);
   });
-  const denied = broken || permission?.status === 'denied';
   useEffect(() => onDenied?.(denied), [denied, onDenied]);
-  const unasked = cameraOn && permission?.status === 'undetermined';
-  useEffect(() => {
-    if (unasked) askPermission().catch(() => setBroken(true));
-  }, [unasked, askPermission]);
 
-  if (denied)
-    return (
-      <Card>
-        <Row
-          icon="videocam-off-outline"
-          tone="warning"
-          title="No camera"
-          detail="Allow it in settings, use a scanner, or type the code."
-        />
-      </Card>
-    );
+  if (denied) return <NoCamera advice="Allow it in settings, use a scanner, or type the code." onAllow={allow} />;
   if (!cameraOn)
     return (
       <Card>
@@ -58,13 +44,13 @@ export function Viewfinder({ tone, onDenied, ...taker }: ViewfinderProps): React
   const borderColor = colors[tone ? ({ right: 'good', warning: 'warning', wrong: 'error' } as const)[tone] : 'onFill'];
   return (
     <View style={[styles.lens, { backgroundColor: colors.lens }]}>
-      {permission?.granted && (
+      {granted && (
         <CameraView
           style={StyleSheet.absoluteFill}
           enableTorch={torch}
           barcodeScannerSettings={SYMBOLOGIES}
           onBarcodeScanned={({ raw, data }) => sight(raw || data)}
-          onMountError={() => setBroken(true)}
+          onMountError={onMountError}
         />
       )}
       <IconButton

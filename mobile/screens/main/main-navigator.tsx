@@ -18,6 +18,9 @@ import { CountScreen } from './count/count-screen';
 import { DashboardScreen } from './dashboard/dashboard-screen';
 import { TaskDetailScreen } from './dashboard/task-detail-screen';
 import { TaskFormScreen } from './dashboard/task-form-screen';
+import { DeliveryScreen } from './delivery/delivery-screen';
+import { PickupScreen } from './delivery/pickup-screen';
+import { ProofScreen } from './delivery/proof-screen';
 import { ChangesScreen } from './home/changes-screen';
 import { MyTasksScreen } from './home/my-tasks-screen';
 import { PoolScreen } from './home/pool-screen';
@@ -96,6 +99,9 @@ export function MainNavigator(): ReactElement {
       <Stack.Screen name="Work" component={WorkScreen} />
       <Stack.Screen name="Lookup" component={LookupScreen} />
       <Stack.Screen name="Count" component={CountScreen} />
+      <Stack.Screen name="Pickup" component={PickupScreen} />
+      <Stack.Screen name="Delivery" component={DeliveryScreen} />
+      <Stack.Screen name="Proof" component={ProofScreen} />
       <Stack.Screen name="Changes" component={ChangesScreen} />
       <Stack.Screen name="TaskForm" component={TaskFormScreen} />
       <Stack.Screen name="TaskDetail" component={TaskDetailScreen} />

@@ -1,4 +1,5 @@
 import { isStart } from '@fieldops/domain/changes/change';
+import { failureWords } from '@fieldops/domain/changes/task-rules';
 import { SETTLEMENT_WORDS } from '@fieldops/domain/stock/cases';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/button';
@@ -9,6 +10,8 @@ import { Words } from '@/components/words';
 import type { RouteProps } from '@/constants/routes';
 import { shortTime } from '@/services/times';
 import { currentPhone, usePhone } from '@/stores/session';
+import { KeptPhotoView } from '../delivery/kept-photo-view';
+import { causeOf } from '../delivery/refusal-notice';
 
 const STATES = {
   waiting: { label: 'Waiting to send', tone: 'warning' },
@@ -23,17 +26,21 @@ export function ChangesScreen({ navigation }: RouteProps<'Changes'>): ReactEleme
   return (
     <Screen title="Your changes" onBack={navigation.goBack}>
       {shown.length === 0 && <Empty icon="cloud-done-outline" title="Everything is recorded" />}
-      {shown.map(({ change, summary, state, cause, photoCause }) => {
+      {shown.map((entry) => {
+        const { change, summary, state } = entry;
         const kept = work?.cases.find(({ id }) => id === change.id);
         const settlement = kept?.settlement;
         return (
           <Card key={change.id}>
-            <Row title={summary} detail={[photoCause, cause].filter(Boolean).join(' ')}>
+            <Row title={summary} detail={causeOf(entry)}>
               <Across wrap>
                 <Pill {...STATES[state]} />
                 <Pill icon="time-outline" label={shortTime(change.at)} />
               </Across>
             </Row>
+            {change.kind === 'delivered' && change.name && <Words>Received by {change.name}</Words>}
+            {change.kind === 'failed' && <Words>{failureWords(change)}</Words>}
+            {'photoId' in change && !entry.photoCause && <KeptPhotoView photoId={change.photoId} />}
             {kept && (
               <Words kind="small">
                 {settlement

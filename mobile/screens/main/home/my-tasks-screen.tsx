@@ -1,23 +1,27 @@
-import { runsOnPhone } from '@fieldops/domain/flows/line-flow';
 import { MAX_HELD_TASKS } from '@fieldops/domain/limits';
 import { isHeld } from '@fieldops/domain/tasks/states';
 import type { Task } from '@fieldops/domain/tasks/task';
 import type { ReactElement } from 'react';
-import { Card, Row } from '@/components/card';
+import { Card, Pill, Row } from '@/components/card';
 import { HomeScanner } from '@/components/scanner/home-scanner';
 import { PutBackNotices } from '@/components/put-back-notices';
 import { Screen } from '@/components/screen';
 import { Empty, Skeleton } from '@/components/states';
 import { TaskCard } from '@/components/task-card';
 import { Words } from '@/components/words';
+import { TASK_ROUTES } from '@/constants/routes';
 import { useRoutes } from '@/hooks/use-routes';
 import { FREE_MOVE, freeDraftOf, useDrafts } from '@/stores/drafts';
 import { refreshAll, usePhone } from '@/stores/session';
+import { CodeNotice } from '../delivery/code-notice';
+import { taskStateOf } from '../delivery/task-state';
 import { News } from './news';
 import { RecentMoves } from './recent-moves';
+import { placeWords } from './task-place';
 
 export function MyTasksScreen(): ReactElement {
-  const { work, present } = usePhone();
+  const phone = usePhone();
+  const { work, present } = phone;
   const routes = useRoutes();
   const carrying = useDrafts((state) => !!freeDraftOf(state[FREE_MOVE])?.carried.length);
   const tasks = present?.tasks ?? [];
@@ -29,16 +33,11 @@ export function MyTasksScreen(): ReactElement {
     <TaskCard
       key={task.id}
       task={task}
-      detail={[work?.sites.find(({ id }) => id === task.siteId)?.name, task.where].filter(Boolean).join('\n')}
-      onPress={
-        runsOnPhone(task)
-          ? () => routes.navigate(task.type === 'reconcile' ? 'Count' : 'Work', { taskId: task.id })
-          : undefined
-      }
+      detail={placeWords(task, work?.sites)}
+      pills={taskStateOf(phone, task.id).queued && <Pill label="Queued" tone="warning" icon="cloud-upload-outline" />}
+      onPress={() => routes.navigate(TASK_ROUTES[task.type], { taskId: task.id })}
     >
-      {!runsOnPhone(task) && (
-        <Words kind="small">This version of the app cannot run this type of task. Tell your supervisor.</Words>
-      )}
+      <CodeNotice taskId={task.id} />
     </TaskCard>
   );
   const advice = work?.sites.length ? 'Accept one from the Open Pool.' : 'An admin has yet to approve you for a site.';
