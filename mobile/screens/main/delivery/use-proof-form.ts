@@ -1,4 +1,4 @@
-import { changeSchema } from '@fieldops/domain/changes/change';
+import { changeSchema, type FailReason } from '@fieldops/domain/changes/change';
 import { NEW_PROOF, type ProofDraft } from '@fieldops/domain/flows/delivery-flow';
 import type { Task } from '@fieldops/domain/tasks/task';
 import { randomUUID } from 'expo-crypto';
@@ -17,8 +17,8 @@ export interface ProofForm {
   field: TextForm<ProofField>['field'];
   method: 'name' | 'code';
   chooseMethod(method: ProofForm['method']): void;
-  reason: ProofDraft['reason'];
-  chooseReason(reason: ProofDraft['reason']): void;
+  reason: FailReason | undefined;
+  chooseReason(reason: FailReason): void;
   /** What stands in the way of sending, if anything. */
   obstacle?: string;
   waitingForCode: boolean;
