@@ -54,9 +54,9 @@ async function enterCode(page: Page, code: string): Promise<void> {
   await press(page, 'Confirm delivery');
 }
 
-async function openFinished(supervisor: Page, status: string, card: string = DELIVERY.destAddress): Promise<void> {
+async function openFinished(supervisor: Page, status: string): Promise<void> {
   await supervisor.getByRole('button', { name: new RegExp(`^${status}: `) }).click();
-  await openTask(supervisor, card);
+  await openTask(supervisor, 'Deliver 1 package');
 }
 
 async function expectPhoto(page: Page, name: string, colour: string): Promise<void> {
@@ -118,15 +118,15 @@ test("two deliveries finished offline, sent together: each photo on its own task
   warehouse,
   supervisor,
 }) => {
-  await warehouse.deliveryTask(driver, { destAddress: '3 Mill Lane' });
+  await warehouse.deliveryTask(driver, { lines: [] });
   const stops = [
-    [DELIVERY.destAddress, 'red'],
-    ['3 Mill Lane', 'blue'],
+    ['Deliver 1 package', 'red'],
+    ['Deliver an order', 'blue'],
   ] as const;
-  await expect(shown(page, '3 Mill Lane')).toBeVisible();
+  await expect(shown(page, 'Deliver an order')).toBeVisible();
   await page.context().setOffline(true);
-  for (const [address, colour] of stops) {
-    await arrive(page, address);
+  for (const [title, colour] of stops) {
+    await arrive(page, title);
     await deliverByName(page, colour);
     await press(page, 'Back to My Tasks');
   }
@@ -135,8 +135,8 @@ test("two deliveries finished offline, sent together: each photo on its own task
   await expect(page.getByText('Queued', { exact: true })).toHaveCount(0, RECONNECTED);
 
   await supervisor.getByRole('button', { name: 'Completed: 2' }).click();
-  for (const [address, colour] of stops) {
-    await openTask(supervisor, address);
+  for (const [title, colour] of stops) {
+    await openTask(supervisor, title);
     await expectPhoto(supervisor, 'Proof photo', colour);
     await press(supervisor, 'Back');
   }
@@ -180,6 +180,7 @@ test('a code whose answer is lost never shows as delivered, and its refusal outl
   });
   await enterCode(page, '1111');
   await expect(shown(page, 'The code is not checked yet')).toBeVisible();
+  await expect(button(page, 'Retake')).toBeDisabled();
   await page.reload();
   await expect(page.getByRole('button', { name: DELIVERY.destAddress })).toContainText('In progress');
   await page.unrouteAll({ behavior: 'ignoreErrors' });

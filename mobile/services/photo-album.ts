@@ -36,8 +36,14 @@ export class PhotoAlbum {
 
   async add(id: string, taskId: string, bytes: ArrayBuffer): Promise<void> {
     const photo: KeptPhoto = { id, taskId, order: (this.kept.at(-1)?.order ?? 0) + 1 };
-    await this.photos.write(id, bytes);
-    await this.records.write(this.prefix + id, JSON.stringify(photo));
+    try {
+      await this.photos.write(id, bytes);
+      await this.records.write(this.prefix + id, JSON.stringify(photo));
+    } catch (error) {
+      // No sweep would find bytes that have no record.
+      await this.photos.remove(id);
+      throw error;
+    }
     this.kept = [...this.kept, photo];
   }
 

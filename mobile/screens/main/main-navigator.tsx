@@ -31,7 +31,7 @@ import { ProfileScreen } from './profile/profile-screen';
 import { StockScreen } from './stock/stock-screen';
 
 // The longest label, Dashboard, needs about this much room.
-const LABELLED_TAB_WIDTH = 60;
+const LABELLED_TAB_WIDTH = 66;
 
 const Stack = createNativeStackNavigator<Routes>();
 const Tab = createBottomTabNavigator();
@@ -71,7 +71,7 @@ function Tabs(): ReactElement {
         tabBarShowLabel: labelsFit,
         tabBarActiveTintColor: colors.accent,
         tabBarInactiveTintColor: colors.muted,
-        tabBarLabelStyle: { fontFamily: FONTS.medium, fontSize: 12, marginHorizontal: -5 },
+        tabBarLabelStyle: { fontFamily: FONTS.medium, fontSize: 12, marginHorizontal: -5, maxWidth: '125%' },
         tabBarStyle: { backgroundColor: colors.card, borderColor: colors.border, height: 60 + insets.bottom },
       }}
     >

@@ -5,7 +5,7 @@ import { useColors } from '@/hooks/use-colors';
 import { photoUri } from '@/services/storage';
 
 /** The preview has the same frame, so nothing jumps at the shutter. */
-export const photoFrame = StyleSheet.create({ frame: { height: 200, borderRadius: 20, overflow: 'hidden' } }).frame;
+export const photoFrame = StyleSheet.create({ frame: { height: 240, borderRadius: 20, overflow: 'hidden' } }).frame;
 
 export function KeptPhotoView({ photoId }: { photoId: string }): ReactElement {
   const backgroundColor = useColors().lens;

@@ -27,7 +27,14 @@ export function PlaceCard({ name, address, point, phone = null, children }: Plac
   const { lat, lng } = point;
   return (
     <Card glow>
-      <Row icon="location-outline" title={name} detail={[address, phone].filter(Boolean).join('\n')} />
+      <Row icon="location-outline" title={name}>
+        {address ? <Words selectable>{address}</Words> : null}
+        {phone ? (
+          <Words selectable kind="small">
+            {phone}
+          </Words>
+        ) : null}
+      </Row>
       <PlaceMap pins={[{ id: 'place', lat, lng, title: name }]} />
       {children}
       <Across>

@@ -69,15 +69,22 @@ function Preview({ taskId, onClose }: PreviewProps): ReactElement {
   );
 }
 
+interface ProofCameraProps {
+  taskId: string;
+  photoId?: string;
+  /** The photo is with a code that awaits its answer. */
+  fixed: boolean;
+}
+
 /** The task's photo, or the camera until there is one. */
-export function ProofCamera({ taskId, photoId }: { taskId: string; photoId?: string }): ReactElement {
+export function ProofCamera({ taskId, photoId, fixed }: ProofCameraProps): ReactElement {
   const [retaking, setRetaking] = useState(false);
-  if (!photoId || retaking)
+  if (!photoId || (retaking && !fixed))
     return <Preview taskId={taskId} onClose={retaking ? () => setRetaking(false) : undefined} />;
   return (
     <>
       <KeptPhotoView photoId={photoId} />
-      <Button kind="plain" label="Retake" onPress={() => setRetaking(true)} />
+      <Button kind="plain" label="Retake" disabled={fixed} onPress={() => setRetaking(true)} />
     </>
   );
 }

@@ -45,7 +45,7 @@ function Failure({ form }: { form: ProofForm }): ReactElement {
 }
 
 function Proof({ task, kind, onBack }: { task: Task; kind: ProofKind; onBack(): void }): ReactElement {
-  const { photo, entries } = taskStateOf(usePhone(), task.id);
+  const { photo, entries, checkingCode } = taskStateOf(usePhone(), task.id);
   const form = useProofForm(task, kind);
   const footer = (
     <>
@@ -68,7 +68,7 @@ function Proof({ task, kind, onBack }: { task: Task; kind: ProofKind; onBack(): 
       footer={footer}
     >
       <RefusalNotice entries={entries} />
-      <ProofCamera taskId={task.id} photoId={photo?.id} />
+      <ProofCamera taskId={task.id} photoId={photo?.id} fixed={checkingCode} />
       {kind === 'delivered' ? <Recipient form={form} /> : <Failure form={form} />}
     </Screen>
   );

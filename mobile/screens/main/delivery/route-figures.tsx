@@ -31,7 +31,7 @@ export function RouteFigures({ taskId }: { taskId: string }): ReactElement {
   return (
     <View style={{ gap: 2 }}>
       <Words kind="title">{`${distanceWords(data.metres)} · ${durationWords(data.minutes)}`}</Words>
-      <Words kind="small">{`In a straight line from ${origin}. The time is an estimate.`}</Words>
+      <Words kind="small">{`Straight line from ${origin}, estimated time`}</Words>
     </View>
   );
 }

@@ -6,10 +6,11 @@ import {
   stepPickup,
 } from '@fieldops/domain/flows/pickup-flow';
 import type { Verdict } from '@fieldops/domain/flows/verdict';
-import { useEffect } from 'react';
+import { randomUUID } from 'expo-crypto';
+import { useLastStepOf } from '@/hooks/use-last-step';
 import { confirm } from '@/stores/confirm';
 import { keepDraft, useDrafts } from '@/stores/drafts';
-import { announce, commitStep, inTurn, useLastStep } from '@/stores/flows';
+import { announce, inTurn } from '@/stores/flows';
 import { usePhone } from '@/stores/session';
 import { pickupDraftOf, type TaskState, taskStateOf } from './task-state';
 
@@ -25,10 +26,21 @@ function standingPickup(taskId: string): TaskState & { draft: PickupDraft } {
   return { ...taskStateOf(usePhone.getState(), taskId), draft };
 }
 
+const NOT_COUNTED: Verdict = {
+  tone: 'warning',
+  title: 'Not counted',
+  detail: 'Scan it again when you are nearer, or have an override note.',
+};
+
+/** The draft is tied to no change: its reasons must outlast a crash just after a scan is queued. */
 async function advance(taskId: string, event: PickupEvent): Promise<void> {
-  const { live, draft } = standingPickup(taskId);
-  const facts = live && usePhone.getState().present?.factsFor(live.site.id, taskId);
-  if (live && facts) await commitStep(taskId, facts, stepPickup(draft, event, live.task));
+  const standing = standingPickup(taskId);
+  if (!standing.live) return;
+  const { task, site } = standing.live;
+  const { draft, verdict, intent } = stepPickup(standing.draft, event, task);
+  if (intent && !(await confirm(intent, site.id))) return announce(taskId, NOT_COUNTED);
+  announce(taskId, verdict);
+  await keepDraft(taskId, { key: taskId, siteId: site.id, draft, changeId: randomUUID() });
 }
 
 async function finish(taskId: string): Promise<void> {
@@ -43,8 +55,7 @@ async function finish(taskId: string): Promise<void> {
 export function usePickupFlow(taskId: string): PickupFlow {
   usePhone();
   useDrafts((state) => state[taskId]);
-  const verdict = useLastStep((last) => (last.key === taskId ? last.verdict : undefined));
-  useEffect(() => () => useLastStep.setState((last) => (last.key === taskId ? {} : last), true), [taskId]);
+  const { verdict } = useLastStepOf(taskId);
   return {
     ...standingPickup(taskId),
     verdict,

@@ -41,7 +41,7 @@ export function useProofForm({ id: taskId, siteId }: Task, kind: ProofKind): Pro
   useEffect(() => {
     if (!refusal || refusal.id === signalledId.current) return;
     signalledId.current = refusal.id;
-    signal({ tone: 'wrong', title: 'Wrong code', detail: refusal.detail ?? '' });
+    signal({ tone: 'wrong' });
     if (refusal.code === 'code_locked') chooseMethod('name');
   }, [refusal]);
 
