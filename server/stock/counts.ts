@@ -13,7 +13,7 @@ import { nameOfUserId, requireSite } from '../people/users';
 import { raiseCount } from '../tasks/authoring';
 import { taskById } from '../tasks/queries';
 import { saveProgress } from '../tasks/save';
-import { lastCountMemo, type Moment } from './late-movements';
+import { lastCountMemo, type Moment, timeOfCount } from './late-movements';
 import { adjustment, postEntries } from './ledger';
 import { levelOf } from './site-stock';
 
@@ -80,7 +80,7 @@ const insertCounts = inserter('countEntries');
 export async function recordCounts(tx: Tx, siteId: string, change: ChangeOf<'counts'>, moment: Moment): Promise<void> {
   for (const { locationId, itemId, countedQty, at = change.at } of change.entries) {
     const earlierMs = Math.max(0, Date.parse(change.at) - Date.parse(at));
-    const countedAt = iso(Math.max(0, Date.parse(moment.at) - earlierMs));
+    const countedAt = iso(Math.max(0, (await timeOfCount(tx.db, moment, locationId, itemId)) - earlierMs));
     const others = tx.db
       .selectFrom('countEntries')
       .select('id')

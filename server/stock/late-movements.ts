@@ -1,6 +1,8 @@
+import { MINUTE_MS } from '@fieldops/domain/limits';
 import { levelChanges, levelKey, type Transfer } from '@fieldops/domain/stock/transfers';
 import { prepared } from '../db/prepared';
-import type { Tables } from '../db/tables';
+import type { Db, Tables } from '../db/tables';
+import { iso } from '../db/time';
 import type { Tx } from '../db/transaction';
 import { adjustment, type Entry, type Origin } from './ledger';
 
@@ -13,6 +15,45 @@ export interface Moment {
   actorId: string;
   at: string;
   phoneAt: string;
+}
+
+/**
+ * A slow request makes its changes seem later than they were, by up to this. Within it, a phone knows the order of
+ * its own work better than the corrected times do. Beyond it, the same person may have used another phone's clock.
+ */
+const SLOW_REQUEST_MS = 2 * MINUTE_MS;
+
+/** When a count was made: never before the work on that stock which the same person handed in ahead of it. */
+export async function timeOfCount(
+  db: Db,
+  { actorId, at }: Moment,
+  locationId: string,
+  itemId: string,
+): Promise<number> {
+  const until = iso(Date.parse(at) + SLOW_REQUEST_MS);
+  const moves = db
+    .selectFrom('movements')
+    .select('at')
+    .where((eb) => eb.and({ actorId, itemId }).and(eb.between('at', at, until)))
+    .where((eb) => eb.or({ fromLocationId: locationId, toLocationId: locationId }))
+    .where('changeId', 'is not', null);
+  // A supervisor may yet record these.
+  const refusals = db
+    .selectFrom('cases')
+    .select('at')
+    .where((eb) => eb('workerId', '=', actorId).and(eb.between('at', at, until)))
+    .where('binIds', 'like', `%"${locationId}"%`);
+  const counts = db
+    .selectFrom('countEntries')
+    .select('countedAt as at')
+    .where((eb) => eb.and({ countedBy: actorId, locationId, itemId }).and(eb.between('countedAt', at, until)));
+  const ahead = await moves.unionAll(refusals).unionAll(counts).execute();
+  return ahead.reduce((latest, work) => Math.max(latest, Date.parse(work.at) + 1), Date.parse(at));
+}
+
+function wasMadeBefore(count: CoveringCount, { actorId, at, phoneAt }: Moment): boolean {
+  const seemsLaterByMs = Date.parse(count.countedAt) - Date.parse(at);
+  return count.countedBy === actorId && seemsLaterByMs <= SLOW_REQUEST_MS && count.phoneAt <= phoneAt;
 }
 
 const selectLastCount = prepared((db, { siteId }: { siteId: string }) =>
@@ -41,13 +82,15 @@ export async function countsAfter(
     .where('countedAt', '>', moment.at)
     .orderBy('countedAt', 'desc')
     .execute();
-  return new Map(
-    counts
-      .filter(({ state }) => state === 'pending' || state === 'approved')
-      // A slow request shifts corrected times by seconds; a phone knows the order of its own work better.
-      .filter((count) => count.countedBy !== moment.actorId || count.phoneAt > moment.phoneAt)
-      .map((count) => [levelKey(count.locationId, count.itemId), count]),
-  );
+  const covering = new Map<string, CoveringCount>();
+  // Newest first: what follows one's own count also follows every count older than that.
+  const passed = new Set<string>();
+  for (const count of counts) {
+    const key = levelKey(count.locationId, count.itemId);
+    if (wasMadeBefore(count, moment)) passed.add(key);
+    if (!passed.has(key) && (count.state === 'pending' || count.state === 'approved')) covering.set(key, count);
+  }
+  return covering;
 }
 
 /** Works out the counts' system quantities again, and returns the entries that keep approved levels as counted. */

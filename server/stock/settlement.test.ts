@@ -3,7 +3,7 @@ import { stockApi } from '@fieldops/domain/api/stock';
 import { tasksApi } from '@fieldops/domain/api/tasks';
 import { expect, test } from 'vitest';
 import { describeApi } from '../testing/server';
-import { fates, push, times, Warehouse } from '../testing/warehouse';
+import { fates, push, stamp, times, Warehouse } from '../testing/warehouse';
 
 const record = { action: 'record' } as const;
 
@@ -43,6 +43,17 @@ describeApi('refusals', (server) => {
     expect((await w.supervisor.refused(stockApi.settle, { id: move.id, body: record })).code).toBe('not_enough_stock');
     await w.supervisor.call(stockApi.settle, { id: move.id, body: { action: 'count' } });
     expect((await w.worker.call(tasksApi.pool)).tasks).toMatchObject([{ type: 'reconcile', where: 'A, B' }]);
+    expect(await w.levels()).toEqual([10, 0, 0]);
+  });
+
+  test('a refused move that its worker undid offline cannot be recorded', async () => {
+    const w = await Warehouse.open(server);
+    const task = await w.assigned();
+    await w.supervisor.call(tasksApi.cancel, { id: task.id });
+    const change = w.line(task, 4);
+    const undo = stamp({ kind: 'undo', changeId: change.id });
+    expect(await fates(w.worker, change, undo)).toEqual(['task_cancelled', 'nothing_to_undo']);
+    expect((await w.supervisor.refused(stockApi.settle, { id: change.id, body: record })).code).toBe('already_undone');
     expect(await w.levels()).toEqual([10, 0, 0]);
   });
 

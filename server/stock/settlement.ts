@@ -30,12 +30,24 @@ async function credit(tx: Tx, task: Task, change: Change, note: string): Promise
   return creditLine(untouched, line, Math.min(change.qty, remainingQty(line)), change.shortReason, note);
 }
 
+/** Offline, a worker can undo a move before they hear that it was refused. The undo is then refused as well. */
+async function wasCarriedBack(tx: Tx, { id, workerId }: CaseRow): Promise<boolean> {
+  const undo = await tx.db
+    .selectFrom('cases')
+    .select('id')
+    .where('workerId', '=', workerId)
+    .where('code', '=', 'nothing_to_undo')
+    .where('change', 'like', `%"changeId":"${id}"%`)
+    .executeTakeFirst();
+  return undo !== undefined;
+}
+
 /** The goods are where the worker put them, so a blocked or full bin is no bar; a level below zero still is. */
 async function recordNow(tx: Tx, supervisor: User, row: CaseRow): Promise<void> {
   const change = changeSchema.parse(JSON.parse(row.change));
   const transfers: Transfer[] = JSON.parse(row.transfers);
   const pastMove = change.kind === 'undo' ? await findPastMove(tx.db, row.siteId, change.changeId) : undefined;
-  if (pastMove?.undone) throw refusal('already_undone');
+  if (pastMove?.undone || (await wasCarriedBack(tx, row))) throw refusal('already_undone');
 
   const stock = new SiteStock(tx, row.siteId);
   await stock.loadFor(transfers, { actorId: row.workerId, at: row.at, phoneAt: iso(change.at) });
