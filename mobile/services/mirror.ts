@@ -86,12 +86,16 @@ export class Mirror {
     const compact = !reset && old.length >= MOST_PAGES;
     const newSite = Object.keys(head.cursors.sites).some((id) => !(id in this.head.cursors.sites));
     const pages = reset || compact ? [] : [...old];
-    if (compact || newSite || deltas.some(hasRows)) {
-      const name = `copy-${this.newId()}.json`;
-      await this.files.write(name, JSON.stringify(compact ? [this.copy.whole(), ...deltas] : deltas));
-      pages.push(name);
+    const page = compact || newSite || deltas.some(hasRows) ? `copy-${this.newId()}.json` : undefined;
+    if (page) pages.push(page);
+    try {
+      if (page) await this.files.write(page, JSON.stringify(compact ? [this.copy.whole(), ...deltas] : deltas));
+      await this.records.write(this.key, JSON.stringify({ ...head, pages }));
+    } catch (error) {
+      // Each try would otherwise leave one more file on a disk that is already full.
+      if (page) await this.files.remove(page);
+      throw error;
     }
-    await this.records.write(this.key, JSON.stringify({ ...head, pages }));
     this.head = { ...head, pages };
     if (reset) this.copy = new SiteCopy();
     for (const delta of deltas) this.copy.apply(delta);

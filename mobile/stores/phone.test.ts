@@ -33,6 +33,8 @@ class Handset {
   /** The server fails on any request that carries this change or photo. */
   poisonId?: string;
   signedOut = false;
+  /** The next changes are acknowledged and then lost, as when the server is restored from an older backup. */
+  forgotten = false;
   readonly shown: PhoneState[] = [];
   readonly phone: Phone;
 
@@ -64,6 +66,10 @@ class Handset {
     if (this.signal === 'none') throw unreachable;
     if (spec !== syncApi.pull && this.poisonId && JSON.stringify(input).includes(this.poisonId))
       throw new CallError(500, 'internal', 'The server failed');
+    if (pushing && this.forgotten) {
+      this.forgotten = false;
+      return { results: (input.body as { changes: Change[] }).changes.map(({ id }) => ({ id, outcome: 'applied' })) };
+    }
     const response = await this.client.send(spec, {
       id: input.params?.id,
       query: input.query,
@@ -136,6 +142,34 @@ describeApi('the phone', (server) => {
     await handset.reconnect();
     await expectSettledAt([6, 4, 0]);
     for (const state of handset.shown.slice(before)) expect(levelsIn(state)).toEqual([6, 4, 0]);
+  });
+
+  test('a move that the server acknowledged, and lost in a restore, is sent again', async () => {
+    await submit('none', w.move(4));
+    handset.forgotten = true;
+    await handset.reconnect();
+    expect(handset.queue).toEqual(['waiting']);
+    await handset.phone.sync();
+    await expectSettledAt([6, 4, 0]);
+  });
+
+  test('with storage full, pulls leave no files behind, and signing out still clears the copy', async () => {
+    const { write } = disk;
+    disk.write = (key, text) => (key.startsWith('copy-') ? write(key, text) : Promise.reject(new Error('Full')));
+    const before = await disk.keys();
+    await push(await w.person(), w.move(1));
+    await handset.phone.sync();
+    expect(handset.state.trouble).toBe('storage');
+    expect(await disk.keys()).toEqual(before);
+
+    const full = disk.write;
+    disk.write = write;
+    await submit('none', w.move(4));
+    disk.write = full;
+    await handset.reconnect();
+    await expect(handset.phone.close()).rejects.toThrow('Full');
+    expect(await disk.keys()).toEqual([expect.stringMatching(/^outbox/)]);
+    disk.write = write;
   });
 
   test('offline moves from A to B, then B to C, both apply', async () => {

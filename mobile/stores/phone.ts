@@ -51,6 +51,8 @@ export class Phone {
   private readonly mirror: Mirror;
   private readonly album: PhotoAlbum;
   private readonly uploadedIds = new Set<string>();
+  /** Every pull that changes the copy makes a new head, and every change to the queue a new list. */
+  private replayed: { head: Mirror['head']; entries: Entry[]; present: Present } | undefined;
   private trouble: PhoneState['trouble'];
   private running: Promise<void> | undefined;
   private again = false;
@@ -73,7 +75,10 @@ export class Phone {
   }
 
   private present(): Present {
-    return replay(this.mirror.head.work, this.mirror.copy, this.outbox.entries);
+    const [{ head, copy }, { entries }] = [this.mirror, this.outbox];
+    if (this.replayed?.head !== head || this.replayed.entries !== entries)
+      this.replayed = { head, entries, present: replay(head.work, copy, entries) };
+    return this.replayed.present;
   }
 
   private show(): void {
@@ -225,6 +230,11 @@ export class Phone {
       this.settle(outcomes, 'pull');
       this.show();
     });
+    // A server that was restored from an older backup no longer knows what it acknowledged, so that goes again.
+    if (this.outbox.entries.some(({ state }) => state === 'sent')) {
+      this.outbox.revise((entry) => (entry.state === 'sent' ? { ...entry, state: 'waiting' } : entry));
+      this.show();
+    }
     await this.save();
     if (changed && !this.stopped) this.ports.onPulled();
     const { work } = this.mirror.head;
@@ -236,7 +246,7 @@ export class Phone {
     this.stopped = true;
     clearTimeout(this.retry);
     await this.running;
-    await this.save();
-    await this.mirror.erase();
+    // With the disk full too: what is not saved is sent again, and gets its first outcome.
+    await this.save().finally(() => this.mirror.erase());
   }
 }
