@@ -125,3 +125,17 @@ test('check 10: a worker who holds 3 tasks is blocked from a fourth, with the li
   await expect(shown(page, 'You already hold 3 tasks, which is the limit.')).toBeVisible();
   expect(await warehouse.task(fourth.id)).toMatchObject({ status: 'open', assigneeId: null });
 });
+
+test('Accept needs a connection, and is never queued', async ({ warehouse, signIn }) => {
+  const task = await warehouse.putawayTask();
+  const page = await signIn(await warehouse.hire('Worker 1'));
+  await openTab(page, 'Open Pool');
+  await expect(shown(page, task.title)).toBeVisible();
+  await page.context().setOffline(true);
+  await press(page, 'Accept');
+  await expect(shown(page, 'The server cannot be reached.')).toBeVisible();
+  await expect(shown(page, /Offline/)).toBeVisible();
+  await page.context().setOffline(false);
+  await expect(shown(page, /Offline/)).toBeHidden({ timeout: 20_000 });
+  expect(await warehouse.task(task.id)).toMatchObject({ status: 'open' });
+});

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { test as base } from './support/fixtures';
-import { openTask, press, shown } from './support/gestures';
+import { openTab, openTask, press, shown } from './support/gestures';
 import { startServer } from './support/server';
 
 const test = base.extend({
@@ -17,6 +17,10 @@ test.use({ permissions: ['geolocation', 'camera'], geolocation: { latitude: -33.
 test('the demo runs a move from its sample labels, from anywhere on Earth', async ({ page, server }) => {
   await page.goto(server.url);
   await press(page, 'Worker 1');
+  // The pool's distances show that the app knows where it is.
+  await openTab(page, 'Open Pool');
+  await expect(shown(page, /\d km/)).toBeVisible();
+  await openTab(page, 'My Tasks');
   await openTask(page, 'Move 4');
   for (const [prompt, label] of [
     ['Scan the source bin', 'A-01-02'],
@@ -27,4 +31,15 @@ test('the demo runs a move from its sample labels, from anywhere on Earth', asyn
     await press(page, label);
   }
   await expect(shown(page, /Moved 4/)).toBeVisible();
+});
+
+test("the demo's pickup can be accepted, and its packages scanned from sample labels", async ({ page, server }) => {
+  await page.goto(server.url);
+  await press(page, 'Worker 1');
+  await openTab(page, 'Open Pool');
+  // The pool is in order of due time, and ends with the pickup and the delivery.
+  await page.getByRole('button', { name: 'Accept' }).nth(-2).click();
+  await openTask(page, 'Collect 3 packages');
+  await press(page, 'PKG-1001');
+  await expect(shown(page, '1 of 3')).toBeVisible();
 });
