@@ -1,10 +1,11 @@
 import { countIntent, countPrompt, countRows, hasCounts, openBin } from '@fieldops/domain/flows/count-flow';
 import { MAX_QTY } from '@fieldops/domain/limits';
 import { isHeld } from '@fieldops/domain/tasks/states';
-import { STATUS_WORDS, TASK_TYPES } from '@fieldops/domain/tasks/task';
+import { pendingLines, STATUS_WORDS, TASK_TYPES } from '@fieldops/domain/tasks/task';
 import { type ReactElement, useState } from 'react';
 import { Button } from '@/components/button';
 import { Across } from '@/components/card';
+import { SampleCodes } from '@/components/sample-codes';
 import { KeypadSheet } from '@/components/scan-sheets';
 import { NextStep } from '@/components/scanner/next-step';
 import { Screen } from '@/components/screen';
@@ -46,6 +47,9 @@ export function CountScreen({ route, navigation }: RouteProps<'Count'>): ReactEl
   const bin = openBin(draft, facts.task);
   const rows = countRows(draft, facts.stock);
   const counting = bin && rows.find(({ itemId }) => itemId === draft.itemId);
+  const bins = pendingLines(facts.task).flatMap(
+    ({ fromLocationId }) => facts.stock.location(fromLocationId ?? '') ?? [],
+  );
   const discard = (): void => {
     setDiscarding(false);
     send({ type: 'discard' });
@@ -72,6 +76,12 @@ export function CountScreen({ route, navigation }: RouteProps<'Count'>): ReactEl
       )}
       {bin && hasCounts(draft) && (
         <Button kind="plain" label="Start this bin again" onPress={() => setDiscarding(true)} />
+      )}
+      {!bin && (
+        <SampleCodes
+          codes={bins.map(({ code, barcode }) => ({ label: code, code: barcode }))}
+          onCode={(code) => scan(code, false)}
+        />
       )}
       {counting && (
         <KeypadSheet

@@ -1,15 +1,10 @@
-import { demoApi } from '@fieldops/domain/api/demo';
-import { syncApi } from '@fieldops/domain/api/sync';
 import { boundFor, type LineDraft } from '@fieldops/domain/flows/line-flow';
 import { type Floor, suggestBins } from '@fieldops/domain/stock/floor';
 import { remainingQty, type TaskLine } from '@fieldops/domain/tasks/task';
 import type { ReactElement } from 'react';
-import { Button } from '@/components/button';
-import { Across } from '@/components/card';
-import { Words } from '@/components/words';
-import { useServerQuery } from '@/hooks/use-server';
+import { SampleCodes } from '@/components/sample-codes';
 
-/** Stands in for a scanner in the demo, on the computer that runs it. A tap takes the real scan path. */
+/** The line's bins and item, and one other bin to go wrong with. */
 export function SampleLabels({
   line,
   draft,
@@ -20,9 +15,7 @@ export function SampleLabels({
   draft: LineDraft;
   floor: Floor;
   onCode(code: string): void;
-}): ReactElement | null {
-  const demo = useServerQuery(syncApi.health).data?.demo === true;
-  if (!useServerQuery(demoApi.people, {}, demo).data) return null;
+}): ReactElement {
   const { itemId, fromLocationId } = draft;
   const [other] = suggestBins(floor, {
     itemId,
@@ -36,22 +29,8 @@ export function SampleLabels({
     floor.location(boundFor(draft, line) ?? ''),
     other,
   ];
-  return (
-    <>
-      <Words kind="label">Sample labels: tap one to scan it</Words>
-      <Across wrap>
-        {labels.map(
-          (label) =>
-            label && (
-              <Button
-                key={label.id}
-                kind="plain"
-                label={'code' in label ? label.code : label.sku}
-                onPress={() => onCode(label.barcode)}
-              />
-            ),
-        )}
-      </Across>
-    </>
+  const codes = labels.flatMap((each) =>
+    each ? { label: 'code' in each ? each.code : each.sku, code: each.barcode } : [],
   );
+  return <SampleCodes codes={codes} onCode={onCode} />;
 }
