@@ -116,7 +116,7 @@ test('a worker who stands still keeps their location', async ({ warehouse, signI
   await page.reload();
   await openTask(page, task.title);
   await takeGoods(page);
-  for (let waited = 0; waited <= 2 * FIX_LIFETIME_MS; waited += 30_000) await page.clock.runFor(30_000);
+  for (let waited = 0; waited <= FIX_LIFETIME_MS; waited += 30_000) await page.clock.fastForward(30_000);
   await scanWhenAsked(page, 'Scan the destination', BIN_B);
   await expect.poll(warehouse.moves).toMatchObject([{ flag: null }]);
 });

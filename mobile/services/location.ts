@@ -12,22 +12,27 @@ export function fixOf({ coords, timestamp }: Location.LocationObject): Fix {
   return { lat: coords.latitude, lng: coords.longitude, accuracy: Math.max(0, coords.accuracy ?? 0), at: timestamp };
 }
 
+export interface FixWatch {
+  /** Has a new fix reported, although the phone has not moved. */
+  renew(): Promise<void>;
+  stop(): void;
+}
+
 let asked = false;
 
-/** Asks for permission once a run. Reports `undefined` if it is denied. Gives the function that stops the watch. */
-export async function watchFixes(report: (fix: Fix | undefined) => void): Promise<() => void> {
+/** Asks for permission once a run. Reports `undefined` if it is denied. */
+export async function watchFixes(report: (fix: Fix | undefined) => void): Promise<FixWatch | undefined> {
   const standing = await Location.getForegroundPermissionsAsync();
   const asks = !standing.granted && standing.canAskAgain && !asked;
   asked ||= asks;
   const { granted } = asks ? await Location.requestForegroundPermissionsAsync() : standing;
   if (!granted) {
     report(undefined);
-    return () => undefined;
+    return undefined;
   }
   const watch = await Location.watchPositionAsync(OPTIONS, (location) => report(fixOf(location)));
-  return () => watch.remove();
-}
-
-export async function readFix(): Promise<Fix> {
-  return fixOf(await Location.getCurrentPositionAsync(OPTIONS));
+  return {
+    renew: async () => report(fixOf(await Location.getCurrentPositionAsync(OPTIONS))),
+    stop: () => watch.remove(),
+  };
 }

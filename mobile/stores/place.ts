@@ -2,7 +2,7 @@ import { type Fix, freshPlace, type Place } from '@fieldops/domain/geo';
 import { FIX_LIFETIME_MS } from '@fieldops/domain/limits';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
-import { readFix, watchFixes } from '@/services/location';
+import { watchFixes } from '@/services/location';
 
 /** The last position heard, however old. There is none while permission is denied. */
 export const usePlace = create<{ fix?: Fix }>(() => ({}));
@@ -22,12 +22,12 @@ function watch(): () => void {
   // A watcher reports movement only, and somebody who stands in one aisle is still somewhere.
   const renewal = setInterval(() => {
     const { fix } = usePlace.getState();
-    if (fix && Date.now() - fix.at >= RENEWAL_MS) readFix().then(report, () => undefined);
+    if (fix && Date.now() - fix.at >= RENEWAL_MS) started.then((fixes) => fixes?.renew()).catch(() => undefined);
   }, RENEWAL_MS);
   return () => {
     watching = false;
     clearInterval(renewal);
-    void started.then((stop) => stop?.());
+    void started.then((fixes) => fixes?.stop());
   };
 }
 

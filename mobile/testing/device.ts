@@ -39,6 +39,12 @@ export function askPermission(name: Permission): ReturnType<typeof permission> {
   return permission(name);
 }
 
+/** As if the person had allowed it on an earlier day. */
+export async function allowLocation(): Promise<void> {
+  device.answers.location = 'granted';
+  await askPermission('location');
+}
+
 export function locationNow(): LocationObject {
   const { lat: latitude, lng: longitude } = device.position;
   const unknown = { altitude: null, altitudeAccuracy: null, heading: null, speed: null };
