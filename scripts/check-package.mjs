@@ -63,5 +63,10 @@ export async function checkPackage() {
     packed.filter((file) => !PACKED.test(file)),
     [],
   );
+  // npm leaves some names out of any package, and the web app's assets are named after their sources.
+  const missing = readdirSync(inRoot('dist/web'), { recursive: true }).filter(
+    (file) => !packed.includes(path.join('dist/web', file)),
+  );
+  assert.deepEqual(missing, []);
   for (const command of ['demo', 'serve']) await tryCommand(folder, command);
 }
