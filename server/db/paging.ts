@@ -42,11 +42,19 @@ export function pageOfList<Row>(rows: Row[], cursor: string | undefined): Page<R
 
 const MOST_SEARCH_WORDS = 8;
 
+export function wordsOf(search: string): string[] {
+  return nameKey(search).split(/\s+/).slice(0, MOST_SEARCH_WORDS);
+}
+
 /** Every word of the search is somewhere in the key, which is stored in upper case. `%` and `_` stay text. */
 export function hasWords(key: Expression<string | null>, search: string): Expression<SqlBool> {
-  const words = nameKey(search).split(/\s+/).slice(0, MOST_SEARCH_WORDS);
-  const tests = words.map((word) => sql`${key} like ${`%${word.replace(/[!%_]/g, '!$&')}%`} escape '!'`);
+  const tests = wordsOf(search).map((word) => sql`${key} like ${`%${word.replace(/[!%_]/g, '!$&')}%`} escape '!'`);
   return sql<SqlBool>`(${sql.join(tests, sql` and `)})`;
+}
+
+/** A text column, spelled so that neither database reads the rows by its index. */
+export function unindexed(column: string): Expression<string> {
+  return sql<string>`(${sql.ref(column)} || '')`;
 }
 
 /** For `in`, which PostgreSQL does not allow an empty list. */

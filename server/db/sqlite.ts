@@ -14,7 +14,9 @@ export function openSqlite(file: string): Driver {
   database.pragma('journal_size_limit = 67108864');
 
   const statements = new LRUCache<string, Database.Statement>({
-    max: 500,
+    // A statement with a long list is large, and seldom comes again.
+    maxSize: 400_000,
+    sizeCalculation: (_statement, text) => text.length,
     memoMethod: (text) => database.prepare(text),
   });
   const prepare = (text: string): SqliteStatement => {

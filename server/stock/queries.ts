@@ -1,49 +1,13 @@
-import type { Level, stockApi } from '@fieldops/domain/api/stock';
+import type { stockApi } from '@fieldops/domain/api/stock';
 import { PAGE_SIZE } from '@fieldops/domain/limits';
 import type { User } from '@fieldops/domain/people';
-import { refusal } from '@fieldops/domain/refusals';
 import type { Movement } from '@fieldops/domain/stock/ledger';
-import { sql, type SqlBool } from 'kysely';
 import type * as z from 'zod';
-import { siteIdOfBin } from '../catalog/locations';
-import { badCursor, hasWords, orNone, type Page, pageOf } from '../db/paging';
+import { badCursor, type Page, unindexed } from '../db/paging';
 import type { Db } from '../db/tables';
 import { iso } from '../db/time';
-import { nameOfUserId, requireSite, siteIdsFor } from '../people/users';
-
-async function sitesInScope(
-  db: Db,
-  user: User,
-  { siteId, locationId }: { siteId?: string; locationId?: string },
-): Promise<readonly string[]> {
-  if (locationId === undefined) return orNone(await siteIdsFor(db, user, siteId));
-  const binSiteId = await siteIdOfBin(db, locationId);
-  if (!binSiteId) throw refusal('not_found', 'That bin');
-  requireSite(user, binSiteId);
-  return [binSiteId];
-}
-
-export async function listLevels(
-  db: Db,
-  user: User,
-  query: z.infer<typeof stockApi.levels.query>,
-): Promise<Page<Level>> {
-  const { locationId, itemId, search } = query;
-  let levels = db
-    .selectFrom('locations')
-    .innerJoin('stockLevels', 'stockLevels.locationId', 'locations.id')
-    .innerJoin('items', 'items.id', 'stockLevels.itemId')
-    .select(['locationId', 'code as locationCode', 'itemId', 'sku', 'name as itemName', 'qty', 'updatedAt'])
-    .where('locations.siteId', 'in', await sitesInScope(db, user, query))
-    .where('qty', '>', 0)
-    .orderBy('pathOrder')
-    .orderBy('codeKey')
-    .orderBy('skuKey');
-  if (itemId) levels = levels.where('itemId', '=', itemId);
-  if (search) levels = levels.where(hasWords(sql`"codeKey" || ' ' || "searchKey"`, search));
-  if (locationId) return { rows: await levels.where('locationId', '=', locationId).execute(), nextCursor: null };
-  return pageOf(levels, query.cursor);
-}
+import { nameOfUserId } from '../people/users';
+import { sitesInScope } from './scope';
 
 type MovementQuery = z.infer<typeof stockApi.movements.query>;
 
@@ -62,10 +26,8 @@ async function newestIds(db: Db, siteIds: readonly string[], query: MovementQuer
     ['itemId', query.itemId],
     ['actorId', query.actorId],
   ] as const;
-  const also = (column: string, values: readonly string[]): ReturnType<typeof sql<SqlBool>> =>
-    sql<SqlBool>`${sql.ref(column)} || '' in (${sql.join(values)})`;
-  for (const [column, value] of filters) if (value) newest = newest.where(also(column, [value]));
-  newest = newest.where(also('siteId', siteIds));
+  for (const [column, value] of filters) if (value) newest = newest.where(unindexed(column), '=', value);
+  newest = newest.where(unindexed('siteId'), 'in', siteIds);
 
   const [column, value] = filters.find(([, given]) => given) ?? [];
   const { locationId } = query;

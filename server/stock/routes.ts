@@ -5,7 +5,8 @@ import type { Route } from '../http/router';
 import { requireSite } from '../people/users';
 import { toCase, unsettledCases } from './cases';
 import { decideCount, listCounts } from './counts';
-import { listLevels, listMovements } from './queries';
+import { listLevels } from './levels';
+import { listMovements } from './queries';
 import { settleCase } from './settlement';
 
 export function stockRoutes(route: Route, store: Store): void {
