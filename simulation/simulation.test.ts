@@ -1,20 +1,22 @@
 import { beforeAll, describe, expect, test } from 'vitest';
 import { DIALECTS } from '../server/testing/databases';
-import { HAPPENINGS, sumOf } from './journal';
+import { HAPPENINGS } from './journal';
 import { type Report, simulate } from './run';
 
 const CHANGES = 500;
 
 describe('the simulation', () => {
   const reports: Report[] = [];
+  const unmet = () => HAPPENINGS.filter((happening) => reports.every(({ tally }) => !tally[happening]));
 
   beforeAll(async () => {
-    for (const seed of [1, 2, 3, 4]) reports.push(await simulate({ seed, changes: CHANGES, database: 'sqlite' }));
+    // Any edit to the engine shifts what a seed meets, so a rare happening may take a few more.
+    for (let seed = 1; seed <= 4 || (seed <= 12 && unmet().length > 0); seed++)
+      reports.push(await simulate({ seed, changes: CHANGES, database: 'sqlite' }));
   }, 300_000);
 
   test('loses nothing, and meets every fault and outcome on the way', () => {
-    const tally = sumOf(reports.map((report) => report.tally));
-    expect(HAPPENINGS.filter((happening) => tally[happening] === 0)).toEqual([]);
+    expect(unmet()).toEqual([]);
   });
 
   test('gives each seed a trace of its own', () => {

@@ -13,9 +13,9 @@ import { nameOfUserId, requireSite } from '../people/users';
 import { raiseCount } from '../tasks/authoring';
 import { taskById } from '../tasks/queries';
 import { saveProgress } from '../tasks/save';
-import { lastCountMemo, type Moment, timeOfCount } from './late-movements';
+import { type Moment, timeOfCount } from './late-movements';
 import { adjustment, postEntries } from './ledger';
-import { levelOf } from './site-stock';
+import { levelOf } from './lookups';
 
 type CountRow = Tables['countEntries'];
 
@@ -111,7 +111,6 @@ export async function recordCounts(tx: Tx, siteId: string, change: ChangeOf<'cou
       },
     ]);
   }
-  tx.forget(lastCountMemo(siteId));
 }
 
 async function countById(db: Db, id: string): Promise<CountEntry> {

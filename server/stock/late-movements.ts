@@ -63,8 +63,6 @@ const selectLastCount = prepared((db, { siteId }: { siteId: string }) =>
     .where('siteId', '=', siteId),
 );
 
-export const lastCountMemo = (siteId: string): string => `last count ${siteId}`;
-
 /** For each item in these bins, the first standing count that was made after the moment. */
 export async function countsAfter(
   tx: Tx,
@@ -73,7 +71,7 @@ export async function countsAfter(
   moment: Moment,
 ): Promise<Map<string, CoveringCount>> {
   if (binIds.size === 0) return new Map();
-  const [last] = await tx.memo(lastCountMemo(siteId), () => selectLastCount(tx.db, { siteId }));
+  const [last] = await tx.memo(`last count ${siteId}`, () => selectLastCount(tx.db, { siteId }));
   if (!last?.countedAt || last.countedAt <= moment.at) return new Map();
   const counts = await tx.db
     .selectFrom('countEntries')
