@@ -10,7 +10,7 @@ import { secrets } from '@/services/storage';
 import { openApp, server } from '@/testing/demo-app';
 import { allowLocation, backgroundTasks, device, locationNow, moveTo } from '@/testing/device';
 import { confirm } from './confirm';
-import { signOut } from './session';
+import { currentPhone, signOut } from './session';
 
 const ON_THE_WAY = { lat: 45.59, lng: -122.68 };
 
@@ -23,6 +23,11 @@ async function delivery() {
   return {
     worker,
     startOnPhone: () => act(async () => void (await confirm(start, siteId))),
+    failOffline: async () => {
+      server.reachable = false;
+      const photoId = await currentPhone().keepPhoto(taskId, new ArrayBuffer(1));
+      await confirm({ kind: 'failed', taskId, photoId, reason: 'refused' }, siteId);
+    },
     startElsewhere: (at = new Date().toISOString()) =>
       worker.call(syncApi.push, { body: { sentAt: at, changes: [{ ...start, id: randomUUID(), at }] } }),
     cancel: () => supervisor.call(tasksApi.cancel, { params: { id: taskId } }),
@@ -55,11 +60,11 @@ test('an update that comes with no screen mounted starts the app, pings, and hea
   expect(device.updates.size).toBe(0);
 });
 
-test.each(['cancel', 'reassign', 'sign-out'] as const)(
+test.each(['cancel', 'reassign', 'sign-out', 'an offline end'] as const)(
   'one ping in 30 s from the start of a delivery, however many updates come, until %s',
   async (ending) => {
     await allowLocation();
-    const { worker, startOnPhone, cancel, reassign, drivers } = await delivery();
+    const { worker, startOnPhone, cancel, reassign, failOffline, drivers } = await delivery();
     await openApp(worker);
     await server.wait(PING_INTERVAL_MS);
     expect([pings(), device.updates.size]).toEqual([0, 0]);
@@ -72,7 +77,9 @@ test.each(['cancel', 'reassign', 'sign-out'] as const)(
     expect([pings(), device.updates.size]).toEqual([3, 1]);
     expect(await drivers()).toMatchObject([{ ping: ON_THE_WAY }]);
 
-    await act(async () => void (await { cancel, reassign, 'sign-out': signOut }[ending]()));
+    await act(
+      async () => void (await { cancel, reassign, 'sign-out': signOut, 'an offline end': failOffline }[ending]()),
+    );
     await server.wait(2 * PING_INTERVAL_MS);
     expect([pings(), device.updates.size]).toEqual([3, 0]);
   },

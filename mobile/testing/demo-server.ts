@@ -20,6 +20,7 @@ const LONGEST_STEP_MS = 1000;
 
 /** The real server with its sample data, for the screens under jest-expo. The socket never opens, so the app polls. */
 export class DemoServer {
+  reachable = true;
   /** The paths called, in order. */
   readonly calls: string[] = [];
   private readonly assignedIds: string[] = [];
@@ -63,12 +64,19 @@ export class DemoServer {
   /** jest-expo has no network of its own. */
   private async send(config: InternalAxiosRequestConfig): Promise<AxiosResponse> {
     this.calls.push(config.url ?? '');
+    if (!this.reachable) throw new Error('Network Error');
     const headers = config.headers.toJSON(true) as Record<string, string>;
     if (config.data === undefined) delete headers['Content-Type'];
     const outgoing = request(axios.getUri(config), { method: config.method, headers, agent: false }).end(config.data);
     const [incoming] = (await once(outgoing, 'response')) as [IncomingMessage];
     const { statusCode: status = 0, statusMessage: statusText = '' } = incoming;
-    const response = { status, statusText, headers: incoming.headers as {}, config, data: await text(incoming) };
+    const response = {
+      status,
+      statusText,
+      headers: incoming.headers as Record<string, string>,
+      config,
+      data: await text(incoming),
+    };
     if (status >= 400) throw new AxiosError(statusText, undefined, config, undefined, response);
     return response;
   }
@@ -108,6 +116,7 @@ export class DemoServer {
 
   /** Takes back what was assigned, for the next test. */
   async reset(): Promise<void> {
+    this.reachable = true;
     const { call } = await this.signIn('Supervisor');
     for (const id of this.assignedIds.splice(0)) {
       const { status } = await call(tasksApi.detail, { params: { id } });

@@ -23,7 +23,7 @@ export const TAPE: Item = { id: 'tape', sku: 'TAPE-48', name: 'Packing tape', ba
 export const WORKER: User = {
   id: 'worker',
   phone: '+12025550123',
-  displayName: 'Ana',
+  displayName: 'Worker 1',
   role: 'worker',
   roleRequested: null,
   siteIds: [SITE.id],
