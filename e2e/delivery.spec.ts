@@ -264,3 +264,22 @@ test("distances are from the site with no position, and from the phone's with on
   await openTask(page, DELIVERY.destAddress);
   await expect(shown(page, '2.2 km · 6 min')).toBeVisible();
 });
+
+test('far from the door, a proof asks for an override note, and backing out loses nothing', async ({
+  warehouse,
+  signIn,
+}) => {
+  const driver = await warehouse.hire('Worker 1');
+  const task = await warehouse.deliveryTask(driver);
+  const geolocation = { latitude: 38.93, longitude: DELIVERY.destLng };
+  const page = await signIn(driver, { geolocation, permissions: ['geolocation', 'camera'] });
+  await arrive(page);
+  await deliverByName(page);
+  await expect(shown(page, `You are 2.2 km from ${DELIVERY.destAddress}`)).toBeVisible();
+  await press(page, 'Not now');
+  await press(page, 'Confirm delivery');
+  await page.getByLabel('Supervisor override note').fill('Agreed by phone');
+  await press(page, 'Confirm with override');
+  await expect(shown(page, 'Recorded')).toBeVisible();
+  expect((await warehouse.task(task.id)).proofs).toMatchObject([{ flag: 'override' }, { flag: 'override' }]);
+});

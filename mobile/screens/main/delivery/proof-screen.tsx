@@ -39,7 +39,7 @@ function Failure({ form }: { form: ProofForm }): ReactElement {
     <>
       <Words kind="label">Reason</Words>
       <Choices label="Reason" options={REASONS} chosen={form.reason} onPress={form.chooseReason} />
-      {form.reason === 'other' && <Field label="What happened" {...form.field('text')} />}
+      {form.reason === 'other' && <Field label="What happened" autoFocus {...form.field('text')} />}
     </>
   );
 }
