@@ -24,7 +24,7 @@ export function installCamera(): void {
   };
 }
 
-async function holdUp(page: Page, picture: string): Promise<void> {
+export async function holdUp(page: Page, picture: string): Promise<void> {
   await page.evaluate(async (source) => {
     window.inFrontOfCamera = undefined;
     const label = Object.assign(new Image(), { src: source });
