@@ -19,11 +19,11 @@ interface PrintLabelsProps {
 
 const PAPER_OPTIONS = paperSchema.options.map((value) => ({ value, label: PAPERS[value].name }));
 
-function PrintSheet({ label, onClose, ...scope }: PrintLabelsProps & { onClose(): void }): ReactElement {
+export function PrintSheet({ label, onClose, ...scope }: PrintLabelsProps & { onClose(): void }): ReactElement {
   const [paper, setPaper] = useState<Paper>(scope.locationId ? 'single' : 'a4');
   const form = useTextForm({ from: '', to: '', search: '' });
   const loadHtml = async (): Promise<string> =>
-    String(await ask(labelsApi.sheet, { query: { ...scope, ...form.values, paper } }));
+    new TextDecoder().decode(await ask(labelsApi.sheet, { query: { ...scope, ...form.values, paper } }));
   const print = useMutation({ mutationFn: () => printPage(loadHtml, PAPERS[paper]), onSuccess: onClose });
   const binField = { autoCapitalize: 'characters', maxLength: 40 } as const;
   return (

@@ -1,7 +1,11 @@
+import { exportKindSchema } from '@fieldops/domain/imports/kinds';
 import { type ReactElement, useState } from 'react';
-import { Choices, IconButton } from '@/components/button';
+import { Button, Choices, IconButton } from '@/components/button';
+import { Across } from '@/components/card';
+import { ExportSheet } from '@/components/export-button';
 import { Screen } from '@/components/screen';
 import { useSite } from '@/hooks/use-site';
+import { ImportSheet } from './import-sheet';
 import { ItemList } from './item-list';
 import { ItemSheet } from './item-sheet';
 import { LocationList } from './location-list';
@@ -20,6 +24,7 @@ export function CatalogScreen(): ReactElement {
   const { site, sites, chooseSite } = useSite();
   const [chosen, setChosen] = useState<Section>('site');
   const [adding, setAdding] = useState<Section>();
+  const [transfer, setTransfer] = useState<'import' | 'export'>();
   // A location needs a site, so until there is one that section asks for it.
   const section = chosen === 'location' && !site ? 'site' : chosen;
   const close = (): void => setAdding(undefined);
@@ -37,6 +42,10 @@ export function CatalogScreen(): ReactElement {
         />
       }
     >
+      <Across>
+        <Button grow kind="plain" label="Import" onPress={() => setTransfer('import')} />
+        <Button grow kind="plain" label="Export" onPress={() => setTransfer('export')} />
+      </Across>
       <Choices<Section> label="Section" options={SECTIONS} chosen={chosen} onPress={setChosen} />
       {section !== 'site' && sites.length > 1 && (
         <Choices
@@ -52,6 +61,10 @@ export function CatalogScreen(): ReactElement {
       {adding === 'site' && <SiteSheet onClose={close} />}
       {adding === 'location' && site && <LocationSheet siteId={site.id} onClose={close} />}
       {adding === 'item' && <ItemSheet onClose={close} />}
+      {transfer === 'import' && (
+        <ImportSheet first={section === 'location' ? 'locations' : 'items'} onClose={() => setTransfer(undefined)} />
+      )}
+      {transfer === 'export' && <ExportSheet kinds={exportKindSchema.options} onClose={() => setTransfer(undefined)} />}
     </Screen>
   );
 }

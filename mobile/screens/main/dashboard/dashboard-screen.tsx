@@ -1,3 +1,4 @@
+import { filesApi } from '@fieldops/domain/api/files';
 import { type ReactElement, useState } from 'react';
 import { Choices, IconButton } from '@/components/button';
 import { Across } from '@/components/card';
@@ -5,14 +6,19 @@ import { Screen } from '@/components/screen';
 import { Sheet } from '@/components/sheet';
 import { Empty } from '@/components/states';
 import { useRoutes } from '@/hooks/use-routes';
+import { useServerQuery } from '@/hooks/use-server';
 import { useSite } from '@/hooks/use-site';
-import { refreshAll } from '@/stores/session';
+import { refreshAll, usePhone } from '@/stores/session';
+import { SetupGuide } from './setup-guide';
 import { SiteBoard } from './site-board';
 
 export function DashboardScreen(): ReactElement {
   const routes = useRoutes();
   const { site, sites, chooseSite } = useSite();
   const [choosing, setChoosing] = useState(false);
+  const isAdmin = usePhone((state) => state.work?.me.role === 'admin');
+  const { data: setup } = useServerQuery(filesApi.setup, {}, isAdmin);
+  const guided = isAdmin && setup && !setup.task;
   const actions = site && (
     <Across>
       {sites.length > 1 && <IconButton icon="business-outline" label="Change site" onPress={() => setChoosing(true)} />}
@@ -27,9 +33,9 @@ export function DashboardScreen(): ReactElement {
   );
   return (
     <Screen title="Dashboard" subtitle={site?.name} action={actions} onRefresh={() => void refreshAll()}>
-      {site ? (
-        <SiteBoard key={site.id} siteId={site.id} />
-      ) : (
+      {guided && <SetupGuide setup={setup} />}
+      {site && <SiteBoard key={site.id} siteId={site.id} />}
+      {!site && !guided && (
         <Empty icon="business-outline" title="No sites yet — create one" detail="An admin adds sites in the Catalog." />
       )}
       {choosing && (

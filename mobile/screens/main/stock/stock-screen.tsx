@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { Choices } from '@/components/button';
+import { ExportButton } from '@/components/export-button';
 import { Screen } from '@/components/screen';
 import { Empty } from '@/components/states';
 import { useSite } from '@/hooks/use-site';
@@ -35,7 +36,12 @@ function SiteStock({ siteId }: { siteId: string }): ReactElement {
 export function StockScreen(): ReactElement {
   const { site } = useSite();
   return (
-    <Screen title="Stock" subtitle={site?.name} onRefresh={refreshAll}>
+    <Screen
+      title="Stock"
+      subtitle={site?.name}
+      onRefresh={refreshAll}
+      action={site && <ExportButton kinds={['stock', 'movements']} />}
+    >
       {site ? (
         <SiteStock key={site.id} siteId={site.id} />
       ) : (
