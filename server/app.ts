@@ -19,6 +19,7 @@ import type { Store } from './db/store';
 import { deliveryRoutes } from './delivery/routes';
 import { demoRoutes } from './demo/routes';
 import { fileRoutes } from './files/routes';
+import { resumeImports } from './files/steps';
 import { sendProblem } from './http/problems';
 import { createRouter } from './http/router';
 import { serveWebApp } from './http/web-app';
@@ -133,5 +134,6 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
     routes(route, store);
   }
   if (demo) demoRoutes(route, store);
+  resumeImports(app, store);
   return app;
 }

@@ -29,6 +29,7 @@ export const setupSchema = z.object({
   items: z.boolean(),
   locations: z.boolean(),
   stock: z.boolean(),
+  labels: z.boolean().describe('A page of bin labels has been made'),
   workers: z.boolean().describe('Someone other than an admin is approved for a site'),
   task: z.boolean(),
 });

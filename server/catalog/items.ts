@@ -10,6 +10,7 @@ import { CATALOG } from '../db/scopes';
 import type { Db } from '../db/tables';
 import { ROWS_PER_REVISION, type Tx } from '../db/transaction';
 import { siteIdsFor } from '../people/users';
+import { holdForEdit } from './edit-lock';
 import { checkUnused, UNITS } from './in-use';
 import { ITEM_COLUMNS, itemRow } from './rows';
 import { checkUnique, IN_USE } from './uniqueness';
@@ -88,14 +89,14 @@ async function saveChecked(tx: Tx, item: Item): Promise<Item> {
 }
 
 async function holdItem(tx: Tx, id: string): Promise<Item> {
-  await tx.holdCatalog();
+  await holdForEdit(tx);
   const item = await findItem(tx.db, id);
   if (!item) throw refusal('not_found', 'That item');
   return item;
 }
 
 export async function createItem(tx: Tx, input: ItemInput): Promise<Item> {
-  await tx.holdCatalog();
+  await holdForEdit(tx);
   return saveChecked(tx, { id: newId(), barcode: input.sku, unit: DEFAULT_UNIT, ...input });
 }
 

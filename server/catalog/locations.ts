@@ -7,6 +7,7 @@ import { hasWords, type Page, pageOf } from '../db/paging';
 import { inChunks, inserter, prepared } from '../db/prepared';
 import type { Db } from '../db/tables';
 import { ROWS_PER_REVISION, type Tx } from '../db/transaction';
+import { holdForEdit } from './edit-lock';
 import { checkUnused, UNITS } from './in-use';
 import { LOCATION_COLUMNS, locationRow, toLocation } from './rows';
 import { siteById } from './sites';
@@ -87,7 +88,7 @@ async function saveChecked(tx: Tx, location: Location): Promise<Location> {
 }
 
 export async function createLocation(tx: Tx, input: LocationInput): Promise<Location> {
-  await tx.holdCatalog();
+  await holdForEdit(tx);
   await siteById(tx.db, input.siteId);
   const { last } = await tx.db
     .selectFrom('locations')
@@ -105,7 +106,7 @@ export async function createLocation(tx: Tx, input: LocationInput): Promise<Loca
 }
 
 async function holdLocation(tx: Tx, id: string): Promise<Location> {
-  await tx.holdCatalog();
+  await holdForEdit(tx);
   const location = await findLocation(tx.db, id);
   if (!location) throw refusal('not_found', 'That bin');
   await tx.mark(location.siteId, 'bins');

@@ -6,6 +6,7 @@ import { orNone } from '../db/paging';
 import type { Db } from '../db/tables';
 import type { Tx } from '../db/transaction';
 import { saveUser, siteIdsFor, toUser } from '../people/users';
+import { holdForEdit } from './edit-lock';
 import { checkUnused, UNITS } from './in-use';
 import { SITE_COLUMNS } from './rows';
 
@@ -67,6 +68,7 @@ export async function updateSite(tx: Tx, id: string, changes: Partial<Omit<Site,
 }
 
 export async function deleteSite(tx: Tx, id: string): Promise<void> {
+  await holdForEdit(tx);
   await tx.holdEverything();
   await tx.markSiteList();
   const site = await siteById(tx.db, id);

@@ -9,6 +9,7 @@ import {
 } from 'kysely';
 import type { Dialect } from './driver';
 import { newEpoch } from './ids';
+import { importSteps } from './import-steps-migration';
 
 type Column =
   'text' | 'text?' | 'whole' | 'whole?' | 'real' | 'real?' | 'bytes' | 'serial' | `${string}.id` | `${string}.id?`;
@@ -289,7 +290,7 @@ function firstRelease(dialect: Dialect): Migration {
 
 /** A released migration never changes; a new format is a new entry. */
 export async function migrate<Schema>(db: Kysely<Schema>, dialect: Dialect): Promise<void> {
-  const migrations = { '001-first-release': firstRelease(dialect) };
+  const migrations = { '001-first-release': firstRelease(dialect), '002-import-steps': importSteps(dialect) };
   const { error } = await new Migrator({ db, provider: { getMigrations: async () => migrations } }).migrateToLatest();
   if (error) throw error;
 }

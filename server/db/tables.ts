@@ -59,6 +59,7 @@ export interface Tables {
     revision: number;
   };
   addresses: { searchKey: string; address: string; lat: number; lng: number };
+  importSteps: { id: Generated<number>; step: string };
   stockLevels: { locationId: string; itemId: string; siteId: string; qty: number; updatedAt: string; revision: number };
   movements: {
     id: Generated<number>;

@@ -1,5 +1,6 @@
 import { catalogApi } from '@fieldops/domain/api/catalog';
 import { filesApi } from '@fieldops/domain/api/files';
+import { labelsApi } from '@fieldops/domain/api/labels';
 import { nameKey } from '@fieldops/domain/barcode/keys';
 import { textField } from '@fieldops/domain/fields';
 import fc from 'fast-check';
@@ -96,8 +97,9 @@ describeApi('setup', (server) => {
   test('is read from the records', async () => {
     const w = await Warehouse.open(server);
     const done = { site: true, items: true, locations: true, stock: true, workers: true };
-    expect(await w.admin.call(filesApi.setup)).toEqual({ ...done, task: false });
+    expect(await w.admin.call(filesApi.setup)).toEqual({ ...done, labels: false, task: false });
     await w.task();
-    expect(await w.admin.call(filesApi.setup)).toEqual({ ...done, task: true });
+    await w.worker.send(labelsApi.sheet, w.query);
+    expect(await w.admin.call(filesApi.setup)).toEqual({ ...done, labels: true, task: true });
   });
 });

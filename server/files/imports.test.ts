@@ -4,8 +4,10 @@ import { filesApi } from '@fieldops/domain/api/files';
 import { stockApi } from '@fieldops/domain/api/stock';
 import { sql } from 'kysely';
 import { beforeEach, expect, test, vi } from 'vitest';
+import { buildApp } from '../app';
 import { describeApi } from '../testing/server';
 import { fates, push, stamp, times, type Warehouse } from '../testing/warehouse';
+import { finishSteps } from './steps';
 import { Office } from './testing/office';
 
 const like = (pattern: RegExp) => expect.stringMatching(pattern);
@@ -73,15 +75,80 @@ describeApi('imports', (server) => {
     ]);
   });
 
-  test('a write that fails near its end leaves nothing', async () => {
+  /** The database fails on one bin until the returned function is called. */
+  async function failOn(code: string): Promise<() => Promise<unknown>> {
     const { db, dialect } = server.store;
-    const guard =
-      dialect === 'sqlite'
-        ? sql`create trigger guard before insert on locations when new.code = 'W-2999' begin select raise(abort, 'no'); end`
-        : sql`alter table locations add constraint guard check (code <> 'W-2999')`;
-    await guard.execute(db);
-    expect((await office.refused('locations', `code\n${times(3000, (n) => `W-${n}`).join('\n')}`)).status).toBe(500);
+    const [add, drop] = {
+      sqlite: [
+        `create trigger fault before insert on locations when new.code = '${code}' begin select raise(abort, 'no'); end`,
+        'drop trigger fault',
+      ],
+      postgres: [
+        `alter table locations add constraint fault check (code <> '${code}')`,
+        'alter table locations drop constraint fault',
+      ],
+    }[dialect];
+    await sql.raw(add!).execute(db);
+    return () => sql.raw(drop!).execute(db);
+  }
+  const bins = (prefix: string, count: number) => `code\n${times(count, (n) => `${prefix}${n}`).join('\n')}`;
+
+  test('a small file whose write fails near its end leaves nothing', async () => {
+    const mend = await failOn('W-1499');
+    expect((await office.refused('locations', bins('W-', 1500))).status).toBe(500);
+    await mend();
     expect(await office.rows('locations', 'W-')).toEqual([]);
+  });
+
+  test('a large file with a fault in its last row leaves nothing', async () => {
+    expect(await office.errors('locations', `${bins('X-', 5000)}\n4.1E+12`)).toHaveLength(1);
+    expect(await office.rows('locations', 'X-')).toEqual([]);
+  });
+
+  test('a large file that is cut short is finished by the next server, and until then only moves go on', async () => {
+    const mend = await failOn('Y-4999');
+    expect((await office.refused('locations', bins('Y-', 5000))).code).toBe('import_unfinished');
+    const edits = [
+      await w.admin.refused(catalogApi.createLocation, { body: { siteId: w.site.id, code: 'Y-4999' } }),
+      await w.admin.refused(catalogApi.createItem, { body: { sku: 'Y-4999', name: 'Clash' } }),
+      await w.admin.refused(catalogApi.deleteLocation, { id: w.c.id }),
+      await w.admin.refused(catalogApi.deleteItem, { id: w.item.id }),
+      await w.admin.refused(catalogApi.deleteSite, { id: w.site.id }),
+    ];
+    expect(edits.map(({ code }) => code)).toEqual(times(5, () => 'import_running'));
+    expect(await fates(w.worker, w.move(4))).toEqual(['applied']);
+
+    await mend();
+    const restarted = await buildApp({ store: server.store, sendCode: async () => undefined });
+    await restarted.ready();
+    expect(await office.rows('locations', 'Y-')).toHaveLength(5000);
+    await restarted.close();
+    await w.bin('Y-5000');
+  });
+
+  test('a large stock file is posted once by two servers, around a move that lands between its steps', async () => {
+    await office.load('locations', bins('V-', 4500));
+    const { sku } = w.item;
+    const file = `location,sku,qty\nB,${sku},7\n${times(4500, (n) => `V-${n},${sku},2`).join('\n')}`;
+    let helping: Promise<unknown> | undefined;
+    beforeWrite(
+      async () => undefined,
+      async () => {
+        await push(w.worker, w.move(4));
+        helping = finishSteps(server.store);
+      },
+    );
+    await office.load('stock', file);
+    await helping;
+    expect(await w.levels().then(([a, b]) => [a, b])).toEqual([6, 4]);
+    expect((await office.rows('stock', 'V-')).map(([, , qty]) => qty)).toEqual(times(4500, () => '2'));
+  });
+
+  test('thousands of bins may each take the barcode of the next', async () => {
+    const file = (shift: number) => `code,barcode\n${times(4500, (n) => `T-${n},T${(n + shift) % 4500}`).join('\n')}`;
+    await office.load('locations', file(0));
+    expect(await office.load('locations', file(1))).toMatchObject({ updated: 4500 });
+    expect(await office.load('locations', file(1))).toMatchObject({ unchanged: 4500 });
   });
 
   test('a file with many errors counts them all and lists the first', async () => {

@@ -1,14 +1,20 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { ImportSummary } from '@fieldops/domain/api/files';
 import { Findings } from '@fieldops/domain/imports/findings';
 import type { ImportKind } from '@fieldops/domain/imports/kinds';
+import { refusal } from '@fieldops/domain/refusals';
+import { holdForEdit } from '../catalog/edit-lock';
 import { CATALOG } from '../db/scopes';
 import type { Store } from '../db/store';
 import type { Db } from '../db/tables';
+import type { Tx } from '../db/transaction';
 import type { Plan, Planner, Tally } from './plan';
 import { planAddresses } from './plan-addresses';
 import { planItems, planLocations } from './plan-catalog';
 import { planStock } from './plan-stock';
 import { readFile } from './read-file';
+import { SLICE_ROWS } from './slices';
+import { finishSteps, inShortSteps, storeSteps, writeStep } from './steps';
 import { revisionOf } from './stored';
 
 const SAMPLE_ROWS = 3;
@@ -21,22 +27,51 @@ const PLANNERS: { [Kind in ImportKind]: Planner<Kind> } = {
   addresses: planAddresses,
 };
 
-/** Plans with no lock held, so that workers wait only for the write, and plans again if the catalog changed meanwhile. */
-async function carryOut(store: Store, makePlan: (db: Db) => Promise<Plan>): Promise<Tally> {
+/** Gives what commits the plan: a small one is written there and then, and a large one stored as steps. */
+async function acceptanceOf({ preparation, work, skipped }: Plan): Promise<(tx: Tx) => Promise<number>> {
+  const steps = [...(preparation ? inShortSteps(preparation) : []), ...inShortSteps(work)];
+  if (work.rows.length <= SLICE_ROWS) {
+    return async (tx) => {
+      let leftAlone = 0;
+      for (const step of steps) leftAlone += await writeStep(tx, step, skipped);
+      return leftAlone;
+    };
+  }
+  const texts: string[] = [];
+  for (const step of steps) {
+    texts.push(JSON.stringify(step));
+    await nextTurn();
+  }
+  return (tx) => storeSteps(tx, texts).then(() => 0);
+}
+
+/** Plans with no lock held, and again if the catalog changed meanwhile; in the end, under the lock. */
+async function accept(store: Store, makePlan: (db: Db) => Promise<Plan>): Promise<{ plan: Plan; leftAlone: number }> {
   for (let tries = 0; tries < TRIES_WITHOUT_LOCK; tries++) {
+    await finishSteps(store);
     const plannedAt = await revisionOf(store.db, CATALOG);
     const plan = await makePlan(store.db);
-    if (plan.created + plan.updated === 0) return plan;
-    const tally = await store.write(async (tx) =>
-      (await tx.holdCatalog()) === plannedAt + 1 ? ((await plan.write(tx)) ?? plan) : undefined,
+    if (plan.work.rows.length === 0) return { plan, leftAlone: 0 };
+    const commit = await acceptanceOf(plan);
+    const leftAlone = await store.write(async (tx) =>
+      (await holdForEdit(tx)) === plannedAt + 1 ? commit(tx) : undefined,
     );
-    if (tally) return tally;
+    if (leftAlone !== undefined) return { plan, leftAlone };
   }
   return store.write(async (tx) => {
-    await tx.holdCatalog();
+    await holdForEdit(tx);
     const plan = await makePlan(tx.db);
-    return (await plan.write(tx)) ?? plan;
+    return { plan, leftAlone: await (await acceptanceOf(plan))(tx) };
   });
+}
+
+async function carryOut(store: Store, makePlan: (db: Db) => Promise<Plan>): Promise<Tally> {
+  const { plan, leftAlone } = await accept(store, makePlan);
+  // The cause is logged when the server next tries.
+  const leftAloneLater = await finishSteps(store, plan.skipped).catch(() => {
+    throw refusal('import_unfinished');
+  });
+  return { ...plan, created: plan.created - leftAlone - leftAloneLater };
 }
 
 export interface ImportRequest<Kind extends ImportKind> {

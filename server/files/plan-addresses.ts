@@ -1,5 +1,4 @@
 import type { Address } from '@fieldops/domain/catalog';
-import { saveAddresses } from '../delivery/addresses';
 import { distinctRows, type Planner, sameValues } from './plan';
 import { eachInSlices, pages, SLICE_ROWS } from './slices';
 
@@ -24,5 +23,5 @@ export const planAddresses: Planner<'addresses'> = async (rows, { db, errors }) 
     changes.push(after);
     if (before) updated++;
   });
-  return { created: changes.length - updated, updated, write: (tx) => saveAddresses(tx.db, changes) };
+  return { created: changes.length - updated, updated, work: { kind: 'addresses', rows: changes } };
 };

@@ -1,12 +1,10 @@
 import { labelKey, naturalKey } from '@fieldops/domain/barcode/keys';
 import { DEFAULT_UNIT, type Item, type Location, locationSchema } from '@fieldops/domain/catalog';
 import { type Findings, quoted } from '@fieldops/domain/imports/findings';
-import { saveItems } from '../catalog/items';
-import { saveLocations } from '../catalog/locations';
 import { newId } from '../db/ids';
-import type { Tx } from '../db/transaction';
 import { distinctRows, type Plan, type Planner, sameValues } from './plan';
 import { eachInSlices } from './slices';
+import type { Step } from './steps';
 import { storedItems, storedLocations } from './stored';
 
 type Labelled = Item | Location;
@@ -55,7 +53,7 @@ async function planEdits<Entry extends Labelled>(
   edits: readonly Edit<Entry>[],
   neighbours: readonly Map<string, Labelled>[],
   errors: Findings,
-  save: (tx: Tx, records: Entry[]) => Promise<void>,
+  stepOf: (records: Entry[]) => Step,
 ): Promise<Plan> {
   const changes = edits.filter(({ before, after }) => !before || !sameValues(before, after));
   const givers = await checkBarcodes(changes, neighbours, errors);
@@ -63,18 +61,11 @@ async function planEdits<Entry extends Labelled>(
   return {
     created: changes.length - updated,
     updated,
-    write: async (tx) => {
-      // The databases check uniqueness row by row, so a barcode is given up before it is taken.
-      const unlabelled = givers.map((record) => ({
-        ...record,
-        barcode: `\u0001${Buffer.from(record.id).toString('hex')}`,
-      }));
-      await save(tx, unlabelled);
-      await save(
-        tx,
-        changes.map(({ after }) => after),
-      );
-    },
+    // The databases check uniqueness row by row, so a barcode is given up before it is taken.
+    preparation: stepOf(
+      givers.map((record) => ({ ...record, barcode: `\u0001${Buffer.from(record.id).toString('hex')}` })),
+    ),
+    work: stepOf(changes.map(({ after }) => after)),
   };
 }
 
@@ -93,7 +84,7 @@ export const planItems: Planner<'items'> = async (rows, { db, errors }) => {
   for (const { id } of await db.selectFrom('sites').select('id').where('archived', '=', 0).execute()) {
     neighbours.push(await storedLocations(db, id));
   }
-  return planEdits(edits, neighbours, errors, saveItems);
+  return planEdits(edits, neighbours, errors, (items) => ({ kind: 'items', rows: items }));
 };
 
 export const planLocations: Planner<'locations'> = async (rows, { db, siteId, errors }) => {
@@ -122,5 +113,9 @@ export const planLocations: Planner<'locations'> = async (rows, { db, siteId, er
   for (const { bin } of unplaced)
     bin.pathOrder = Math.min(++pathEnd, locationSchema.shape.pathOrder.maxValue ?? pathEnd);
 
-  return planEdits(edits, [stored, await storedItems(db)], errors, (tx, bins) => saveLocations(tx, siteId, bins));
+  return planEdits(edits, [stored, await storedItems(db)], errors, (bins) => ({
+    kind: 'locations',
+    siteId,
+    rows: bins,
+  }));
 };

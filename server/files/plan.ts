@@ -3,8 +3,8 @@ import { Findings, quoted } from '@fieldops/domain/imports/findings';
 import type { ImportKind } from '@fieldops/domain/imports/kinds';
 import type { FileRow } from '@fieldops/domain/imports/rows';
 import type { Db } from '../db/tables';
-import type { Tx } from '../db/transaction';
 import { eachInSlices } from './slices';
+import type { Step } from './steps';
 
 export interface Tally {
   created: number;
@@ -14,8 +14,9 @@ export interface Tally {
 
 /** What a file would change, worked out with no lock held. */
 export interface Plan extends Tally {
-  /** Runs with the catalog held, and as it was when the plan was made. */
-  write(tx: Tx): Promise<Tally | void>;
+  /** To be written before `work`. */
+  preparation?: Step;
+  work: Step;
 }
 
 export interface Scene {

@@ -10,6 +10,7 @@ import { requireSite } from '../people/users';
 import { csvHeader, exportCsv } from './exports';
 import { importFile } from './imports';
 import { readSetup } from './setup';
+import { oneAtATime } from './steps';
 
 function offerAs(reply: FastifyReply, name: string): void {
   void reply.header('content-disposition', `attachment; filename="${name}.csv"`);
@@ -26,13 +27,9 @@ export function fileRoutes(route: Route, store: Store): void {
     return (await siteById(store.db, siteId)).id;
   }
 
-  // One at a time: a large file takes a few hundred megabytes while it is read.
-  let lastImport: Promise<unknown> = Promise.resolve();
   route(filesApi.import, async ({ user, params: { kind }, query: { siteId, preview = false }, body: bytes }) => {
     const request = { kind, bytes, preview, actorId: user.id, siteId: await checkedSite(user, kind, siteId) };
-    const summary = lastImport.then(() => importFile(store, request));
-    lastImport = summary.catch(() => undefined);
-    return summary;
+    return oneAtATime(store, () => importFile(store, request));
   });
 
   route(filesApi.template, async ({ params: { kind }, reply }) => {

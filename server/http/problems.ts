@@ -22,6 +22,7 @@ const STATUS: Partial<Record<RefusalCode, number>> = {
   server_error: 500,
   code_not_sent: 502,
   unavailable: 503,
+  import_unfinished: 503,
 };
 
 function asRefusal(error: FastifyError, request: FastifyRequest): Refusal {

@@ -1,5 +1,6 @@
 import { labelsApi, PAPERS } from '@fieldops/domain/api/labels';
 import type { Store } from '../db/store';
+import { noteLabelsMade } from '../files/setup';
 import type { Route } from '../http/router';
 import { requireSite } from '../people/users';
 import { selectLabels } from './selection';
@@ -8,6 +9,8 @@ import { labelSheet } from './sheet';
 export function labelRoutes(route: Route, store: Store): void {
   route(labelsApi.sheet, async ({ user, query }) => {
     requireSite(user, query.siteId);
-    return labelSheet(await selectLabels(store.db, query), PAPERS[query.paper]);
+    const labels = await selectLabels(store.db, query);
+    if (query.kind === 'locations') await noteLabelsMade(store.db);
+    return labelSheet(labels, PAPERS[query.paper]);
   });
 }
