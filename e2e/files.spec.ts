@@ -39,6 +39,8 @@ test('an export imports again unchanged, and stock with history is reported', as
   await chooseFile(page, name, text);
   await expect(shown(page, '1 unchanged')).toBeVisible();
 
+  await press(page, 'Nothing to import');
+  await press(page, 'Import');
   await page.getByRole('dialog').getByRole('radio', { name: 'Stock' }).click();
   await chooseFile(page, 'stock.csv', `location,sku,qty\n${BIN_A},${TAPE.sku},3\n${BIN_B},${TAPE.sku},5`);
   await expect(shown(page, 'already has history, so it stays at 10')).toBeVisible();

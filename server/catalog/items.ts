@@ -4,7 +4,7 @@ import { refusal } from '@fieldops/domain/refusals';
 import { sql } from 'kysely';
 import type * as z from 'zod';
 import { newId } from '../db/ids';
-import { hasWords, orNone, type Page, pageOf } from '../db/paging';
+import { hasWords, orNone, type Page, pageOf, unindexed } from '../db/paging';
 import { inChunks, inserter, prepared } from '../db/prepared';
 import { CATALOG } from '../db/scopes';
 import type { Db } from '../db/tables';
@@ -38,7 +38,7 @@ export async function listItems(
       .select(ITEM_COLUMNS)
       .where(IN_USE)
       .where(hasWords(sql.ref('searchKey'), query.search ?? ''))
-      .orderBy('skuKey'),
+      .orderBy(query.search ? unindexed('skuKey') : 'skuKey'),
     query.cursor,
   );
   const stock = await db

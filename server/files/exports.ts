@@ -6,7 +6,7 @@ import { markAsText } from '@fieldops/domain/imports/text-mark';
 import type { User } from '@fieldops/domain/people';
 import { levelChanges, levelKey } from '@fieldops/domain/stock/transfers';
 import { stringify } from 'csv-stringify/sync';
-import { sql } from 'kysely';
+import { unindexed } from '../db/paging';
 import { inChunks } from '../db/prepared';
 import type { Store } from '../db/store';
 import type { Db } from '../db/tables';
@@ -77,8 +77,8 @@ async function* stockPages({ store, siteId }: Scope): AsyncGenerator<object[]> {
   const last = await store.db
     .selectFrom('movements')
     .select('id')
-    // Spelled so that the search runs back along the ids, and not through the site's whole index.
-    .where(sql`"siteId" || ''`, '=', siteId)
+    // The search runs back along the ids, not through the site's whole index.
+    .where(unindexed('siteId'), '=', siteId)
     .orderBy('id', 'desc')
     .limit(1)
     .executeTakeFirst();

@@ -11,12 +11,14 @@ import {
 import { plural } from '@fieldops/domain/words';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
+import { ActivityIndicator } from 'react-native';
 import { Button, Choices } from '@/components/button';
-import { Card } from '@/components/card';
+import { Card, Row } from '@/components/card';
 import { ProgressBar } from '@/components/progress-bar';
 import { Sheet } from '@/components/sheet';
 import { Trouble } from '@/components/states';
 import { Words } from '@/components/words';
+import { useColors } from '@/hooks/use-colors';
 import { useSite } from '@/hooks/use-site';
 import { offerCsv } from '@/services/device-files';
 import { ask } from '@/stores/session';
@@ -47,46 +49,55 @@ function FileFormat({ kind }: { kind: ImportKind }): ReactElement {
   );
 }
 
-function ImportSteps({ kind, siteId, onClose }: { kind: ImportKind; siteId?: string; onClose(): void }): ReactElement {
-  const { fileName, summary, error, progress, choose, confirm } = useImport(kind, siteId);
-  if (progress) {
-    const work = progress.preview ? 'Checking' : 'Importing';
-    return (
-      <Card>
-        <Words kind="strong">{progress.sent < 1 ? `Sending ${fileName}` : `${work} ${fileName}`}</Words>
-        <ProgressBar label="Sent" share={progress.sent} />
-        <Button label={work} busy onPress={confirm} />
-      </Card>
-    );
-  }
-  const changes = summary?.preview ? summary.created + summary.updated : 0;
+function Underway({ fileName, preview, sent }: { fileName: string; preview: boolean; sent: number }): ReactElement {
+  const work = sent < 1 ? 'Sending' : preview ? 'Checking' : 'Importing';
   return (
-    <>
-      {fileName ? <Words kind="strong">{fileName}</Words> : <FileFormat kind={kind} />}
-      {summary && <ImportReport summary={summary} />}
-      <ImportTrouble error={error} />
-      <Button
-        kind={summary ? 'plain' : 'primary'}
-        label={fileName ? 'Choose another file' : 'Choose a file'}
-        onPress={choose}
+    <Card>
+      <Row
+        title={`${work}…`}
+        detail={fileName}
+        end={<ActivityIndicator aria-label={work} color={useColors().accent} />}
       />
-      {changes > 0 && <Button label={`Import ${plural(changes, 'row')}`} onPress={confirm} />}
-      {summary && changes === 0 && <Button label={summary.preview ? 'Nothing to import' : 'Done'} onPress={onClose} />}
-    </>
+      <ProgressBar label="Sent" share={sent} />
+    </Card>
   );
 }
 
 export function ImportSheet({ first, onClose }: { first: ImportKind; onClose(): void }): ReactElement {
   const { site } = useSite();
   const [kind, setKind] = useState(first);
-  const forSite = needsSite(kind);
+  const { fileName, summary, error, progress, choose, confirm } = useImport(kind, site?.id);
+  const title = `Import ${kind}${needsSite(kind) && site ? ` to ${site.name}` : ''}`;
+  const lacksSite = needsSite(kind) && !site;
+  const changes = summary?.preview ? summary.created + summary.updated : 0;
   return (
-    <Sheet title={forSite && site ? `Import to ${site.name}` : 'Import'} onClose={onClose}>
-      <Choices<ImportKind> label="What the file holds" options={KINDS} chosen={kind} onPress={setKind} />
-      {forSite && !site ? (
-        <Words>This file belongs to a site. Create the site first.</Words>
+    <Sheet title={title} onClose={onClose}>
+      {fileName && progress ? (
+        <Underway fileName={fileName} {...progress} />
       ) : (
-        <ImportSteps key={kind} kind={kind} siteId={site?.id} onClose={onClose} />
+        <>
+          {fileName ? (
+            <Words kind="strong">{fileName}</Words>
+          ) : (
+            <>
+              <Choices<ImportKind> label="What the file holds" options={KINDS} chosen={kind} onPress={setKind} />
+              <FileFormat kind={kind} />
+            </>
+          )}
+          {summary && <ImportReport summary={summary} />}
+          <ImportTrouble error={error} />
+          {lacksSite && <Words tone="warning">This file belongs to a site. Create the site first.</Words>}
+          <Button
+            kind={summary ? 'plain' : 'primary'}
+            label={fileName ? 'Choose another file' : 'Choose a file'}
+            disabled={lacksSite}
+            onPress={choose}
+          />
+          {changes > 0 && <Button label={`Import ${plural(changes, 'row')}`} onPress={confirm} />}
+          {summary && changes === 0 && (
+            <Button label={summary.preview ? 'Nothing to import' : 'Done'} onPress={onClose} />
+          )}
+        </>
       )}
     </Sheet>
   );

@@ -10,7 +10,8 @@ import type { StockFilter } from './stock-filter';
 export function LevelList({ siteId, filter }: { siteId: string; filter: StockFilter }): ReactElement {
   const query = { siteId, itemId: filter.item?.id, locationId: filter.location?.id };
   const list = useServerList(stockApi.levels, { query }, (page) => page.levels);
-  const detail = filter.item || filter.location ? 'Tap a filter to clear it.' : 'A putaway or a count brings stock in.';
+  const detail =
+    filter.item || filter.location ? 'Tap a filter to clear it.' : 'A putaway, a count or an import brings stock in.';
   return (
     <PagedRows
       list={list}
