@@ -20,7 +20,7 @@ import { gzipSync } from 'node:zlib';
 import { inRoot, installIfMissing, main, run } from './run.mjs';
 
 const SHARED_SOURCES = ['domain', 'package.json', 'package-lock.json', 'scripts/build.mjs'];
-const NOT_A_SOURCE = /^(node_modules|\.expo|android|ios|testing|zxing_reader\.wasm)$|\.test\.tsx?$/;
+const NOT_A_SOURCE = /^(node_modules|\.expo|android|ios|testing|public)$|\.test\.tsx?$/;
 const COMPRESSIBLE = /\.(js|css|html|json|svg|ttf|wasm)$/;
 
 const PARTS = {
@@ -93,7 +93,8 @@ function isUpToDate({ sources, output }) {
 await main(async () => {
   const { values, positionals } = parseArgs({ options: { force: { type: 'boolean' } }, allowPositionals: true });
   await installIfMissing();
-  mkdirSync(inRoot('dist'), { recursive: true });
+  // Made during a build, the last two would date the mobile folder after its start.
+  for (const folder of ['dist', 'mobile/public', 'mobile/.expo']) mkdirSync(inRoot(folder), { recursive: true });
   for (const name of positionals.length > 0 ? positionals : Object.keys(PARTS)) {
     const part = PARTS[name];
     if (!part) throw new Error(`There is no part named "${name}". Choose server or web.`);

@@ -34,6 +34,7 @@ test.each([
   ['0,500', ';', notWhole],
   ['12 34', ',', notWhole],
   ['1,200.5', ',', notWhole],
+  ['1.2E+03', ',', expect.stringContaining('rounded')],
   ['-3', ',', notWhole],
   ['(3)', ',', notWhole],
   ['0x10', ',', notWhole],
@@ -86,7 +87,7 @@ test('what a spreadsheet would run or rewrite is marked, and nothing else', () =
 });
 
 test('any marked text reads back as it was', () => {
-  const piece = fc.constantFrom(...`'="+-@#0 1.,\nE`, '#N/A', 'jan', '4.1E+12', 'x');
+  const piece = fc.constantFrom(...`'="+-@#0 1.,\nE\u00a0\u200b\u0301`, '#N/A', 'jan', '4.1E+12', 'x');
   const text = fc.string({ unit: piece, minLength: 1, maxLength: 6 }).filter((each) => each === each.trim());
   fc.assert(
     fc.property(text, (each) => {

@@ -1,5 +1,5 @@
 import { quoted } from './findings';
-import { markedText, RUNAWAY_QUOTE } from './text-mark';
+import { asTyped, markedText, RUNAWAY_QUOTE } from './text-mark';
 
 /** A text file has only strings. */
 export type Cell = string | number | boolean | Date | null;
@@ -39,7 +39,7 @@ export function readText(cell: NonNullable<Cell>): string | Unreadable {
   }
   if (FORMULA_ERROR.test(text)) return new Unreadable(`A formula failed here with ${text}. Enter the value.`);
   if (RUNAWAY_QUOTE.test(text)) return new Unreadable('A quotation mark opens here and runs into the rows below.');
-  return markedText(text) ?? text;
+  return markedText(text) ?? asTyped(text);
 }
 
 /** A barcode, SKU or bin code, of which every character matters. */
@@ -78,6 +78,8 @@ export function readWholeNumber(cell: NonNullable<Cell>, style: NumberStyle): nu
     return cell >= 0 && Math.abs(cell - Math.round(cell)) < 1e-9 ? Math.round(cell) : notWhole();
   }
   return fromText(cell, (text) => {
+    if (SCIENTIFIC.test(text))
+      return new Unreadable(`${quoted(text)} may have been rounded. Write out all its digits.`);
     const [, head, mark, tail] = THOUSANDS_OR_DECIMALS.exec(text) ?? [];
     if (mark && tail && !marksThousands(mark, tail, style)) {
       const readings = `${head}${tail} or ${Number(`${head}.${tail}`)}`;

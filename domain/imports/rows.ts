@@ -52,6 +52,12 @@ const FIELDS: { [Kind in ImportKind]: Record<keyof Values[Kind], Field> } = {
   addresses: { address: [readText, address.address], lat: [readDegrees, address.lat], lng: [readDegrees, address.lng] },
 };
 
+/** The sums under a report: the word, and then nothing but numbers. */
+export function isTotalRow(cells: readonly Cell[]): boolean {
+  const [word, ...sums] = cells.filter((cell) => !isBlank(cell)).map((cell) => String(cell).trim());
+  return /^(grand )?totals?:?$/i.test(word ?? '') && sums.every((sum) => /^[-\d\s.,']+$/.test(sum));
+}
+
 /** Gives the reader of the rows under a header. A row with an error adds it to `errors`, and gives nothing. */
 export function rowReader<Kind extends ImportKind>(
   kind: Kind,

@@ -13,9 +13,19 @@ const AT_RISK = [
 /** What a quotation mark that was never closed leaves: it, and the lines that it swallowed. */
 export const RUNAWAY_QUOTE = /^"[^\r\n]*[\r\n]/;
 
+/** Text pasted from the web or saved on a Mac looks like typed text, and must be found as such. */
+export function asTyped(text: string): string {
+  return text
+    .replace(/[\u00a0\u202f]/g, ' ')
+    .replace(/[\u200b\ufeff]/g, '')
+    .normalize()
+    .trim();
+}
+
 /** Text that already starts with marks gets one more, so that taking one off gives it back. */
 function needsMark(text: string): boolean {
   const bare = text.replace(/^'+/, '');
+  if (asTyped(text) !== text.trim()) return true;
   return !SAFE_INTEGER.test(text) && (AT_RISK.some((pattern) => pattern.test(bare)) || RUNAWAY_QUOTE.test(bare));
 }
 

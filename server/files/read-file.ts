@@ -2,7 +2,7 @@ import { isBlank } from '@fieldops/domain/imports/cells';
 import type { Findings } from '@fieldops/domain/imports/findings';
 import { chooseSheet, findHeader, type Header, type Sheet } from '@fieldops/domain/imports/header';
 import { type ImportKind, MAX_IMPORT_ROWS } from '@fieldops/domain/imports/kinds';
-import { type FileRow, rowReader } from '@fieldops/domain/imports/rows';
+import { type FileRow, isTotalRow, rowReader } from '@fieldops/domain/imports/rows';
 import { refusal } from '@fieldops/domain/refusals';
 import { readCsv, tooManyRows } from './read-csv';
 import { readWorkbook } from './read-workbook';
@@ -37,6 +37,8 @@ export async function readFile<Kind extends ImportKind>(
   const sheet = await readSheet(kind, bytes);
   const header = findHeader(kind, sheet.rows);
   const body = sheet.rows.slice(header.index + 1);
+  while (body.at(-1)?.every(isBlank)) body.pop();
+  if (isTotalRow(body.at(-1) ?? [])) body.pop();
   if (body.filter((cells) => !cells.every(isBlank)).length > MAX_IMPORT_ROWS) throw tooManyRows();
 
   const read = rowReader(kind, sheet, header, errors);
