@@ -2,7 +2,7 @@
 import { inRoot, isInstalled, main, root, run } from './run.mjs';
 
 const { env } = process;
-// `npm pack` names its tarball on standard output, and scripts read that.
+// Standard output is left to `npm pack --silent` and `--json`, which scripts read.
 const toStandardError = { stdio: ['ignore', 2, 2] };
 
 await main(async () => {
