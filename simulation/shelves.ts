@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import type { Transfer } from '@fieldops/domain/stock/transfers';
 
 // The levels that the rules call for, worked out from the whole history with none of the server's code.
@@ -47,7 +48,12 @@ export class Shelves {
   }
 
   count(cell: string, count: Count): void {
-    this.historyOf(cell).counts.push(count);
+    const { moves, counts } = this.historyOf(cell);
+    const overtaken = [...moves, ...counts].some(
+      ({ personId, turn, at }) => personId === count.personId && turn < count.turn && at > count.at,
+    );
+    assert.ok(!overtaken, 'A count is dated before work that its counter did first');
+    counts.push(count);
   }
 
   /** Each level is its newest approved count, plus the moves that happened after that count. */
