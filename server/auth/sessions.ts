@@ -2,7 +2,7 @@ import { hash, randomBytes } from 'node:crypto';
 import type { Session } from '@fieldops/domain/api/people';
 import { DAY_MS } from '@fieldops/domain/limits';
 import type { User } from '@fieldops/domain/people';
-import { gathered, READS_AT_ONCE } from '../db/gathered';
+import { gathered, READS } from '../db/gathered';
 import { readerById } from '../db/prepared';
 import type { Store } from '../db/store';
 import type { Db } from '../db/tables';
@@ -35,7 +35,7 @@ export function sessionReader(db: Db): UserForToken {
     for (const { tokenHash, expiresAt, ...row } of await selectSessions(db, hashes))
       if (expiresAt > now) users.set(tokenHash, toUser(row));
     return hashes.map((tokenHash) => users.get(tokenHash));
-  }, READS_AT_ONCE);
+  }, READS);
 }
 
 export async function startSession(db: Db, user: User): Promise<Session> {

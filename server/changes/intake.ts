@@ -1,7 +1,7 @@
 import type { Outcome } from '@fieldops/domain/changes/change';
 import type { User } from '@fieldops/domain/people';
 import { Refusal } from '@fieldops/domain/refusals';
-import { gathered } from '../db/gathered';
+import { gathered, WRITES } from '../db/gathered';
 import type { Store } from '../db/store';
 import type { Tx } from '../db/transaction';
 import { applyChange } from './apply';
@@ -53,7 +53,8 @@ export class Intake {
 
   private laneOf(siteId: string | undefined): (run: Run) => Promise<Outcome[]> {
     const lane =
-      this.lanes.get(siteId) ?? gathered((runs: Run[]) => this.store.write((tx) => applyRuns(tx, siteId, runs)), 1);
+      this.lanes.get(siteId) ??
+      gathered((runs: Run[]) => this.store.write((tx) => applyRuns(tx, siteId, runs)), WRITES);
     this.lanes.set(siteId, lane);
     return lane;
   }

@@ -1,6 +1,7 @@
 import { binIdsOf, type Change, isStart } from '@fieldops/domain/changes/change';
 import { describeChange, transfersOf } from '@fieldops/domain/changes/describe';
 import type { Facts, Plan } from '@fieldops/domain/changes/facts';
+import { isCodeRefusal } from '@fieldops/domain/flows/delivery-flow';
 import type { User } from '@fieldops/domain/people';
 import type { Refusal } from '@fieldops/domain/refusals';
 import { levelChanges } from '@fieldops/domain/stock/transfers';
@@ -35,7 +36,7 @@ export async function reportRefusal(
   cause: Refusal,
 ): Promise<void> {
   // The worker simply tries another code.
-  if (isStart(change) || cause.code === 'wrong_code' || cause.code === 'code_locked') return;
+  if (isStart(change) || isCodeRefusal(cause.code)) return;
   const transfers = transfersOf(change, facts.pastMove);
   const named = new Set([...binIdsOf(change), ...levelChanges(transfers).map(({ locationId }) => locationId)]);
   const binIds = [...named].filter((id) => facts.stock.location(id)?.siteId === facts.site.id);

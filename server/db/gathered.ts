@@ -8,8 +8,16 @@ interface Job<Input, Output> {
 }
 
 const LARGEST_GROUP = 128;
-/** More than one, so that a slow read does not hold up the rest. */
-export const READS_AT_ONCE = 3;
+
+interface Pace {
+  groupsAtOnce: number;
+  mostGatheringMs: number;
+}
+
+/** Several groups at once, so that a slow read does not hold up the rest. */
+export const READS: Pace = { groupsAtOnce: 3, mostGatheringMs: 0 };
+/** A commit costs much the same for one write as for thirty. */
+export const WRITES: Pace = { groupsAtOnce: 1, mostGatheringMs: 5 };
 
 /**
  * Serves the calls that arrive together as one group. A group starts after the last of its calls, so no
@@ -17,7 +25,7 @@ export const READS_AT_ONCE = 3;
  */
 export function gathered<Input, Output>(
   serve: (inputs: Input[]) => Promise<Output[]>,
-  groupsAtOnce: number,
+  { groupsAtOnce, mostGatheringMs }: Pace,
 ): (input: Input) => Promise<Output> {
   const waiting: Job<Input, Output>[] = [];
   let running = 0;
@@ -38,10 +46,22 @@ export function gathered<Input, Output>(
     }
   }
 
+  /** Lets in the calls that are already on their way, but never idles for one. */
+  async function letIn(): Promise<void> {
+    const end = performance.now() + mostGatheringMs;
+    let before: number;
+    do {
+      before = waiting.length;
+      await nextTurn();
+      // A request takes one turn to be read, and one to have its session checked.
+      if (performance.now() < end) await nextTurn();
+    } while (waiting.length > before && waiting.length < LARGEST_GROUP && performance.now() < end);
+  }
+
   async function drain(): Promise<void> {
     running++;
     while (waiting.length > 0) {
-      await nextTurn();
+      await letIn();
       if (waiting.length > 0) await settle(waiting.splice(0, LARGEST_GROUP));
     }
     running--;

@@ -3,14 +3,20 @@ import { Kysely, SqliteDialect, type SqliteStatement } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Driver } from './driver';
 
+const CHECKPOINT_BYTES = 40 * 2 ** 20;
+
 export function openSqlite(file: string): Driver {
   const database = new Database(file);
+  // A move changes a few bytes in each of about ten pages, and every page is written whole. For new files only.
+  database.pragma('page_size = 2048');
   database.pragma('journal_mode = WAL');
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
-  database.pragma('cache_size = -32000');
+  database.pragma('cache_size = -16000');
+  // A statement of several rows keeps a journal of its own, which would otherwise spill to a file.
+  database.pragma('temp_store = MEMORY');
   // Fewer, larger checkpoints write each busy page once instead of many times.
-  database.pragma('wal_autocheckpoint = 10000');
+  database.pragma(`wal_autocheckpoint = ${CHECKPOINT_BYTES / Number(database.pragma('page_size', { simple: true }))}`);
   database.pragma('journal_size_limit = 67108864');
 
   const statements = new LRUCache<string, Database.Statement>({

@@ -88,10 +88,6 @@ export class Tx {
     return this.memos.get(key) as Value;
   }
 
-  forget(key: string): void {
-    this.memos.delete(key);
-  }
-
   /** What `load` has read so far. Whoever defers a write keeps this true to it. */
   loaded<Value>(lookup: Lookup<Value>): Map<string, Value | undefined> {
     if (!this.memos.has(lookup)) this.memos.set(lookup, new Map());

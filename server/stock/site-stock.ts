@@ -5,8 +5,6 @@ import { absorbInto, type CoveringCount, countsAfter, type Moment } from './late
 import { type Origin, postEntries } from './ledger';
 import { binsById, itemsById, levelsByKey, unitsByBin } from './lookups';
 
-export { levelOf } from './lookups';
-
 /** The part of a locked site that one change touches: read once, shown to the rules, then written. */
 export class SiteStock implements StockView {
   private readonly bins = new Map<string, Location | undefined>();
