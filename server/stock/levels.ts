@@ -34,7 +34,7 @@ async function binTestsFor(db: Db, siteIds: readonly string[], search: string): 
     const inCode = hasWords(sql.ref('codeKey'), word);
     if (await bins.where(inCode).executeTakeFirst()) {
       const itemIds = await fewItemsWith(db, word);
-      if (itemIds) tests.push(sql<SqlBool>`(${inCode} or ${holdsAny(db, itemIds)})`);
+      if (itemIds) tests.push(itemIds.length > 0 ? sql<SqlBool>`(${inCode} or ${holdsAny(db, itemIds)})` : inCode);
     } else {
       itemWords.push(word);
     }
