@@ -13,7 +13,9 @@ export function route(fromCode: string | null | undefined, toCode: string | null
 }
 
 export function distanceWords(metres: number): string {
-  return metres < 950 ? `${Math.round(metres / 10) * 10} m` : `${(metres / 1000).toFixed(1)} km`;
+  if (metres < 950) return `${Math.round(metres / 10) * 10} m`;
+  const km = metres / 1000;
+  return `${km < 100 ? km.toFixed(1) : Math.round(km).toLocaleString('en-US')} km`;
 }
 
 export const SHORT_REASONS = ['Not on the shelf', 'Damaged', 'Cannot reach it'] as const;

@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Words } from '@/components/words';
 import { currentPlace, usePlace } from '@/stores/place';
-import { ask } from '@/stores/session';
+import { ask, isDemo } from '@/stores/session';
 
 function durationWords(minutes: number): string {
   return minutes < 60 ? `${minutes} min` : `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
@@ -18,7 +18,8 @@ export function RouteFigures({ taskId }: { taskId: string }): ReactElement {
   const { data, error } = useQuery({
     queryKey: [deliveryApi.route.path, taskId, located],
     queryFn: async () => {
-      const place = currentPlace();
+      // A demo's addresses are nowhere near the person who tries it.
+      const place = isDemo() ? undefined : currentPlace();
       const from = place && { lat: place.lat, lng: place.lng };
       return { ...(await ask(deliveryApi.route, { params: { id: taskId }, body: { from } })), fromHere: !!from };
     },

@@ -1,0 +1,8 @@
+import { expect, test } from 'vitest';
+import { distanceWords } from './words';
+
+test.each([
+  [344, '340 m'],
+  [1140, '1.1 km'],
+  [8_302_500, '8,303 km'],
+])('%d metres read as %s', (metres, words) => expect(distanceWords(metres)).toBe(words));
