@@ -14,7 +14,7 @@ interface Listener {
 const MOST_SOCKETS_PER_PERSON = 10;
 const LEAST_PAUSE_MS = 50;
 /** Every signal is answered by a pull, so the pause between signals grows with the crowd. */
-const PAUSE_MS_PER_LISTENER = 0.4;
+const PAUSE_MS_PER_LISTENER = 0.3;
 
 function say(socket: WebSocket, message: LiveMessage): void {
   socket.send(JSON.stringify(message));

@@ -26,7 +26,7 @@ const upsertLines = inserter('taskLines', (insert) =>
 
 const PLAN_FIELDS = ['itemId', 'packageBarcode', 'fromLocationId', 'toLocationId', 'expectedQty'] as const;
 
-async function lineFrom(stock: SiteStock, task: Task, input: LineInput): Promise<TaskLine> {
+function lineFrom(stock: SiteStock, task: Task, input: LineInput): TaskLine {
   const plan = {
     itemId: input.itemId ?? null,
     packageBarcode: input.packageBarcode ?? null,
@@ -47,10 +47,6 @@ async function lineFrom(stock: SiteStock, task: Task, input: LineInput): Promise
   }
 
   const { itemId, fromLocationId, toLocationId } = plan;
-  await stock.loadRecords(
-    [fromLocationId, toLocationId].filter((id) => id !== null),
-    itemId ? [itemId] : [],
-  );
   const item = itemId ? knownItem(stock, itemId) : undefined;
   const [fromCode = null, toCode = null] = [fromLocationId, toLocationId].map((id) => id && binAtSite(stock, id).code);
   if (fromCode && fromLocationId === toLocationId) throw refusal('same_location', fromCode);
@@ -70,8 +66,11 @@ async function lineFrom(stock: SiteStock, task: Task, input: LineInput): Promise
 export async function replaceLines(tx: Tx, task: Task, inputs: readonly LineInput[]): Promise<TaskLine[]> {
   const { siteId } = task;
   const stock = new SiteStock(tx, siteId);
-  const lines: TaskLine[] = [];
-  for (const input of inputs) lines.push(await lineFrom(stock, task, input));
+  await stock.loadRecords(
+    inputs.flatMap(({ fromLocationId, toLocationId }) => [fromLocationId ?? [], toLocationId ?? []].flat()),
+    inputs.flatMap(({ itemId }) => itemId ?? []),
+  );
+  const lines = inputs.map((input) => lineFrom(stock, task, input));
   const kept = new Set(lines.map(({ id }) => id));
   if (kept.size < lines.length) throw refusal('invalid', 'lines: One id is given twice');
 
