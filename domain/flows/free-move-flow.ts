@@ -51,7 +51,7 @@ export function startFreeMove(sourceId: string, typed: boolean = false): FreeMov
   return { ...NO_ATTEMPTS, typed, sourceId, carried: [], heldDestinationId: null };
 }
 
-export function carriedTransfers(draft: FreeMoveDraft): Transfer[] {
+function carriedTransfers(draft: FreeMoveDraft): Transfer[] {
   return draft.carried.map((load) => ({ ...load, fromLocationId: draft.sourceId, toLocationId: null }));
 }
 

@@ -47,7 +47,7 @@ export type LineEvent =
 
 export type LineFacts = Facts & { task: Task };
 
-export function startLine(line: TaskLine): LineDraft {
+function startLine(line: TaskLine): LineDraft {
   return {
     ...NO_ATTEMPTS,
     lineId: line.id,

@@ -70,7 +70,7 @@ export function roomIn(stock: StockView, location: Location): number {
   return location.capacity === null ? Infinity : Math.max(0, location.capacity - stock.unitsIn(location.id));
 }
 
-export function checkDestination(stock: StockView, location: Location, units: number): void {
+function checkDestination(stock: StockView, location: Location, units: number): void {
   if (location.blocked) throw refusal('location_blocked', location.code);
   const room = roomIn(stock, location);
   if (units > room) throw refusal('location_full', location.code, room);

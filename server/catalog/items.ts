@@ -21,7 +21,7 @@ const selectItem = prepared((db, { id }: { id: string }) =>
   db.selectFrom('items').select(ITEM_COLUMNS).where('id', '=', id).where(IN_USE),
 );
 
-export async function findItem(db: Db, id: string): Promise<Item | undefined> {
+async function findItem(db: Db, id: string): Promise<Item | undefined> {
   return (await selectItem(db, { id }))[0];
 }
 

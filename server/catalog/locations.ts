@@ -19,7 +19,7 @@ const selectLocation = prepared((db, { id }: { id: string }) =>
   db.selectFrom('locations').select(LOCATION_COLUMNS).where('id', '=', id).where(IN_USE),
 );
 
-export async function findLocation(db: Db, id: string): Promise<Location | undefined> {
+async function findLocation(db: Db, id: string): Promise<Location | undefined> {
   const [row] = await selectLocation(db, { id });
   return row && toLocation(row);
 }
