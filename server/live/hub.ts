@@ -12,9 +12,10 @@ interface Listener {
 }
 
 const MOST_SOCKETS_PER_PERSON = 10;
-const LEAST_PAUSE_MS = 50;
-/** Every signal is answered by a pull, so the pause between signals grows with the crowd. */
-const PAUSE_MS_PER_LISTENER = 0.3;
+const PAUSE_MS = 50;
+/** Every signal is answered by a pull. A crowd is told in turns, so that moves never queue behind all its pulls. */
+const SIGNALS_PER_TURN = 32;
+const TURN_MS = 10;
 
 function say(socket: WebSocket, message: LiveMessage): void {
   socket.send(JSON.stringify(message));
@@ -24,7 +25,9 @@ function say(socket: WebSocket, message: LiveMessage): void {
 export class Hub {
   private readonly listeners = new Map<WebSocket, Listener>();
   private readonly waiting = new Set<string>();
+  private readonly due = new Set<WebSocket>();
   private pause: NodeJS.Timeout | undefined;
+  private turn: NodeJS.Timeout | undefined;
 
   private readonly userForToken: UserForToken;
 
@@ -55,15 +58,21 @@ export class Hub {
     this.pause = undefined;
     const topics = [...this.waiting];
     if (topics.length === 0) return;
-    let told = 0;
     for (const [socket, listener] of this.listeners) {
       if (this.waiting.has(userTopic(listener.user.id))) this.recheck(socket, listener).catch(() => socket.terminate());
-      if (!topics.some((topic) => hears(listener.user, topic))) continue;
-      say(socket, { type: 'changed' });
-      told++;
+      if (topics.some((topic) => hears(listener.user, topic))) this.due.add(socket);
     }
     this.waiting.clear();
-    this.pause = setTimeout(() => this.flush(), Math.max(LEAST_PAUSE_MS, told * PAUSE_MS_PER_LISTENER)).unref();
+    this.pause = setTimeout(() => this.flush(), PAUSE_MS).unref();
+    if (!this.turn) this.signal();
+  }
+
+  private signal(): void {
+    this.turn = this.due.size > 0 ? setTimeout(() => this.signal(), TURN_MS).unref() : undefined;
+    for (const socket of [...this.due].slice(0, SIGNALS_PER_TURN)) {
+      this.due.delete(socket);
+      say(socket, { type: 'changed' });
+    }
   }
 
   private async recheck(socket: WebSocket, listener: Listener): Promise<void> {

@@ -4,7 +4,7 @@ import { ITEM_COLUMNS, LOCATION_COLUMNS, toLocation } from '../catalog/rows';
 import { prepared } from '../db/prepared';
 import type { Db, Tables } from '../db/tables';
 
-const PAGE_ROWS = 10_000;
+const PAGE_ROWS = 5000;
 const NO_LIMIT = 2 ** 31 - 1;
 
 type Window = { siteId: string; after: number; until: number; limit: number };
