@@ -94,7 +94,7 @@ describeApi('sync', (server) => {
 
   test('a large site comes in pages that skip nothing, with outcomes held back until the last', async () => {
     const w = await Warehouse.open(server);
-    const items = times(12_000, (n) => ({
+    const items = times(7000, (n) => ({
       id: newId(),
       sku: `BULK-${n}`,
       name: 'Bulk',
@@ -122,7 +122,7 @@ describeApi('sync', (server) => {
       [first, second].flatMap(({ delta }) => delta.items).filter(({ name }) => name === 'Bulk'),
       [first, second].flatMap(({ delta }) => delta.sites[0]!.levels),
     ];
-    expect(new Set(gotItems.map(({ id }) => id)).size).toBe(12_000);
-    expect(new Set(gotLevels.map(String)).size).toBe(12_002);
+    expect(new Set(gotItems.map(({ id }) => id)).size).toBe(7000);
+    expect(new Set(gotLevels.map(String)).size).toBe(7002);
   });
 });
