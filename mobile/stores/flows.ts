@@ -106,6 +106,13 @@ async function startByScan({ task }: LineFacts, event: LineEvent | CountEvent, s
   await confirm({ kind: 'status', taskId: task.id, to: 'in_progress' }, task.siteId);
 }
 
+export function completeTask(taskId: string): void {
+  inTurn(taskId, async () => {
+    const task = taskFacts(taskId)?.task;
+    if (task && isHeld(task.status)) await confirm({ kind: 'status', taskId, to: 'completed' }, task.siteId);
+  });
+}
+
 export function standingLine(taskId: string): { facts?: FloorFacts & LineFacts; draft: LineDraft | null } {
   const facts = taskFacts(taskId);
   if (!facts) return { draft: null };

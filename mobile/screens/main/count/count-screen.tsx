@@ -14,6 +14,7 @@ import { Empty } from '@/components/states';
 import { Words } from '@/components/words';
 import type { RouteProps } from '@/constants/routes';
 import { useScanInput } from '@/hooks/use-scan-input';
+import { completeTask } from '@/stores/flows';
 import { BinsToCount, OpenBin, Variances } from './count-cards';
 import { useCountFlow } from './use-count-flow';
 
@@ -41,6 +42,14 @@ export function CountScreen({ route, navigation }: RouteProps<'Count'>): ReactEl
         {posted && <Variances posted={posted} />}
         {task && <Empty icon="checkmark-done" title={STATUS_WORDS[task.status]} detail={task.title} />}
         {!task && <Empty icon="alert-circle-outline" title="This task is no longer yours" />}
+      </Screen>
+    );
+
+  // A supervisor can take the last bin off a count that then changes hands.
+  if (pendingLines(facts.task).length === 0)
+    return (
+      <Screen {...header} footer={<Button label="Complete" onPress={() => completeTask(facts.task.id)} />}>
+        <Empty icon="checkmark-done" title="Every bin is counted" detail={facts.task.title} />
       </Screen>
     );
 

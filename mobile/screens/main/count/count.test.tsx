@@ -1,3 +1,6 @@
+import { randomUUID } from 'node:crypto';
+import { stockApi } from '@fieldops/domain/api/stock';
+import { syncApi } from '@fieldops/domain/api/sync';
 import { tasksApi } from '@fieldops/domain/api/tasks';
 import { expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
@@ -28,4 +31,23 @@ test('a bin is counted blind, item by item, and submitting shows its variances',
     linesFinished: 1,
     counts: Array(items).fill({ countedQty: 0, state: 'pending' }),
   });
+});
+
+test('a count that changes hands with no bin left can be completed', async () => {
+  const [first, next] = [await server.signIn('Worker 1'), await server.signIn('Worker 2')];
+  const supervisor = await server.signIn('Supervisor');
+  const { id, lines } = await server.assign('reconcile', first);
+  const [params, at] = [{ id }, new Date().toISOString()];
+  const locationId = lines[0]!.fromLocationId!;
+  const { levels } = await first.call(stockApi.levels, { query: { locationId } });
+  const entries = levels.map(({ itemId, qty }) => ({ locationId, itemId, countedQty: qty }));
+  const changes = [{ id: randomUUID(), at, kind: 'counts', taskId: id, entries }];
+  await first.call(syncApi.push, { body: { sentAt: at, changes } });
+  const body = { lines: [{ id: lines[0]!.id, fromLocationId: locationId }], assigneeId: next.user.id };
+  const { title } = await supervisor.call(tasksApi.update, { params, body });
+
+  await openApp(next);
+  await tap(title);
+  await tap('Complete');
+  expect((await next.call(tasksApi.detail, { params })).status).toBe('completed');
 });

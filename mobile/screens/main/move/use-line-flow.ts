@@ -1,17 +1,14 @@
 import { readBarcode } from '@fieldops/domain/barcode/reader';
 import { type LineEvent, stepLine } from '@fieldops/domain/flows/line-flow';
-import { isHeld } from '@fieldops/domain/tasks/states';
 import { useLastStepOf } from '@/hooks/use-last-step';
-import { confirm } from '@/stores/confirm';
 import { useDrafts } from '@/stores/drafts';
-import { inTurn, type LastStep, sendToLine, standingLine } from '@/stores/flows';
+import { type LastStep, sendToLine, standingLine } from '@/stores/flows';
 import { usePhone } from '@/stores/session';
 
 export interface LineFlow extends ReturnType<typeof standingLine>, LastStep {
   send(event: LineEvent): void;
   scan(code: string, typed?: boolean): void;
   wants(code: string): boolean;
-  complete(): void;
 }
 
 export function useLineFlow(taskId: string): LineFlow {
@@ -30,11 +27,5 @@ export function useLineFlow(taskId: string): LineFlow {
     send: (event) => sendToLine(taskId, event),
     scan: (code, typed = false) => sendToLine(taskId, scanOf(code, typed)),
     wants: (code) => !!facts && !!draft && stepLine(draft, scanOf(code, false), facts).verdict?.tone !== 'wrong',
-    complete: () =>
-      inTurn(taskId, async () => {
-        const task = standingLine(taskId).facts?.task;
-        if (!task || !isHeld(task.status)) return;
-        await confirm({ kind: 'status', taskId, to: 'completed' }, task.siteId);
-      }),
   };
 }

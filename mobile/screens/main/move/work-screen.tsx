@@ -15,6 +15,7 @@ import { Empty, Trouble } from '@/components/states';
 import type { RouteProps } from '@/constants/routes';
 import { useColors } from '@/hooks/use-colors';
 import { useScanInput } from '@/hooks/use-scan-input';
+import { completeTask } from '@/stores/flows';
 import { usePhone } from '@/stores/session';
 import { LockedCard, OpenLine, PostedCard } from './line-cards';
 import { SampleLabels } from './sample-labels';
@@ -25,7 +26,7 @@ function Finished({ flow, taskId, onBack }: { flow: LineFlow; taskId: string; on
   const task = flow.facts?.task;
   const completable = task && isHeld(task.status) && pendingLines(task).length === 0;
   const footer = completable ? (
-    <Button label="Complete" onPress={flow.complete} />
+    <Button label="Complete" onPress={() => completeTask(taskId)} />
   ) : (
     <Button label="Back to My Tasks" onPress={onBack} />
   );
