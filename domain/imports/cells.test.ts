@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { readCode, readDegrees, readText, readWholeNumber, readYesNo, Unreadable } from './cells';
+import { readCode, readDegrees, readItemBarcode, readText, readWholeNumber, readYesNo, Unreadable } from './cells';
 import { markAsText } from './text-mark';
 
 const outcome = (value: unknown) => (value instanceof Unreadable ? value.cause : value);
@@ -61,6 +61,21 @@ test('codes stay text, unless they have lost digits', () => {
   }
 });
 
+test('a GTIN in a number format is its digits, and any other barcode stays as written', () => {
+  const formatted = [
+    '4006381333931.0',
+    '4006381333931,00',
+    '4,006,381,333,931',
+    '4.006.381.333.931',
+    '4 006381 333931',
+  ];
+  expect(formatted.map(readItemBarcode)).toEqual(formatted.map(() => '4006381333931'));
+  expect(readItemBarcode('36,000,291,452.00')).toBe('36000291452');
+  const others = ['4,006,381,333,932', '96.385.074', '12.0', '036000291452'];
+  expect(others.map(readItemBarcode)).toEqual(others);
+  expect(formatted.map(markAsText).map(readItemBarcode)).toEqual(formatted);
+});
+
 test('degrees take either decimal mark', () => {
   expect(['52.37', '52,37', '−4.5°'].map(readDegrees)).toEqual([52.37, 52.37, -4.5]);
   expect(outcome(readDegrees('52°22′N'))).toContain('decimal degrees');
@@ -76,6 +91,7 @@ test('yes and no', () => {
     false,
     false,
   ]);
+  expect(['WAHR', 'VRAI', 'FALSCH', 'FALSO'].map(readYesNo)).toEqual([true, true, false, false]);
   expect(outcome(readYesNo('maybe'))).toContain('neither');
 });
 

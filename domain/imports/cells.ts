@@ -1,3 +1,4 @@
+import { asGtin14 } from '../barcode/gtin';
 import { quoted } from './findings';
 import { asTyped, markedText, RUNAWAY_QUOTE } from './text-mark';
 
@@ -63,6 +64,18 @@ const THOUSANDS_OR_DECIMALS = /^([1-9]\d{0,2})([.,])(\d{3})$/;
 const GROUPED = /^([1-9]\d{0,2}([\s'’.,])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,]0+)?$/;
 const UNGROUPED = /^\+?(\d+)(?:[.,]0+)?$/;
 
+const SPACED = /^(\d+(?:\s\d+)+)$/;
+/** A UPC-A less its leading zero. A shorter number with marks in it is too likely to be a code of the site's own. */
+const SHORTEST_FORMATTED_GTIN = 11;
+
+/** A GTIN in a number format, or spaced as it is printed under its bars, still scans as bare digits. */
+export function readItemBarcode(cell: NonNullable<Cell>): string | Unreadable {
+  const written = String(cell).trim();
+  const digits = (GROUPED.exec(written) ?? UNGROUPED.exec(written) ?? SPACED.exec(written))?.[1]?.replace(/\D/g, '');
+  const isGtin = digits && digits.length >= SHORTEST_FORMATTED_GTIN && asGtin14(digits.padStart(14, '0'));
+  return isGtin ? digits : readCode(cell);
+}
+
 function marksThousands(mark: string, tail: string, { separator, hasBareNumbers }: NumberStyle): boolean {
   // Commas separate cells where the decimal mark is a point, and semicolons where it is a comma.
   if (separator === ',') return mark === ',';
@@ -100,9 +113,13 @@ export function readDegrees(cell: NonNullable<Cell>): number | Unreadable {
   });
 }
 
+// A spreadsheet saves TRUE and FALSE in its own language.
+const YES = /^(yes|y|true|t|1|x|wahr|vrai|verdadero|verdadeiro|vero|waar)$/i;
+const NO = /^(no|n|false|f|0|falsch|faux|falso|onwaar)$/i;
+
 export function readYesNo(cell: NonNullable<Cell>): boolean | Unreadable {
   return fromText(cell, (text) => {
-    if (/^(yes|y|true|t|1|x)$/i.test(text)) return true;
-    return /^(no|n|false|f|0)$/i.test(text) ? false : new Unreadable(`${quoted(text)} is neither yes nor no.`);
+    if (YES.test(text)) return true;
+    return NO.test(text) ? false : new Unreadable(`${quoted(text)} is neither yes nor no.`);
   });
 }

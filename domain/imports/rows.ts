@@ -6,6 +6,7 @@ import {
   isBlank,
   readCode,
   readDegrees,
+  readItemBarcode,
   readText,
   readWholeNumber,
   readYesNo,
@@ -37,7 +38,7 @@ const FIELDS: { [Kind in ImportKind]: Record<keyof Values[Kind], Field> } = {
   items: {
     sku: [readCode, item.sku],
     name: [readText, item.name],
-    barcode: [readCode, item.barcode],
+    barcode: [readItemBarcode, item.barcode],
     unit: [readText, item.unit],
   },
   locations: {

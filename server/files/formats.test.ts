@@ -53,6 +53,18 @@ describeApi('files as people save them', (server) => {
     expect(await office.load('items', file, PREVIEW)).toMatchObject({ rows: 2, created: 2, sample: TABLE.slice(1) });
   });
 
+  test('a file that curl sent without its line ends, or in a form, is refused with the way to send it', async () => {
+    const advice = { status: 422, detail: expect.stringContaining('--data-binary') };
+    expect(await office.refused('items', CLEAN.replaceAll('\n', ''))).toMatchObject(advice);
+    expect(await office.refused('locations', 'codeA-1A-2')).toMatchObject(advice);
+    expect(await office.load('items', 'sku,name,barcode,unit')).toMatchObject({ rows: 0 });
+    const payload = new FormData();
+    payload.append('file', new Blob([CLEAN]), 'items.csv');
+    const headers = { authorization: `Bearer ${office.w.admin.token}` };
+    const response = await server.app.inject({ method: 'POST', url: '/api/imports/items', headers, payload });
+    expect(response.json()).toMatchObject(advice);
+  });
+
   test.each(['text/csv', 'text/plain', 'application/json', 'application/x-www-form-urlencoded', undefined])(
     'the content type %s',
     async (type) => {

@@ -1,7 +1,7 @@
 import { isBlank } from '@fieldops/domain/imports/cells';
 import type { Findings } from '@fieldops/domain/imports/findings';
-import { chooseSheet, findHeader, type Header, type Sheet } from '@fieldops/domain/imports/header';
-import { type ImportKind, MAX_IMPORT_ROWS } from '@fieldops/domain/imports/kinds';
+import { chooseSheet, findHeader, type Header, headerFit, type Sheet } from '@fieldops/domain/imports/header';
+import { columnNames, type ImportKind, MAX_IMPORT_ROWS } from '@fieldops/domain/imports/kinds';
 import { type FileRow, isTotalRow, rowReader } from '@fieldops/domain/imports/rows';
 import { refusal } from '@fieldops/domain/refusals';
 import { readCsv, tooManyRows } from './read-csv';
@@ -22,6 +22,14 @@ async function readSheet(kind: ImportKind, bytes: Buffer): Promise<Sheet> {
   return signature === ZIP ? chooseSheet(kind, await readWorkbook(bytes)) : readCsv(kind, bytes);
 }
 
+/** One line that is more than a header is most likely a whole table without its line ends. */
+function checkLineEnds(kind: ImportKind, { separator, rows }: Sheet): void {
+  const [line = []] = rows;
+  if (!separator || rows.length > 1 || line.filter((cell) => !isBlank(cell)).length <= headerFit(kind, rows)) return;
+  const wanted = `a header (${columnNames(kind).join(', ')}) with rows below it`;
+  throw refusal('bad_file', `The file has only one line, and needs ${wanted}. With curl, use --data-binary, not -d.`);
+}
+
 export interface ReadFile<Kind extends ImportKind> {
   sheetName: string | undefined;
   header: Header;
@@ -35,6 +43,7 @@ export async function readFile<Kind extends ImportKind>(
   errors: Findings,
 ): Promise<ReadFile<Kind>> {
   const sheet = await readSheet(kind, bytes);
+  checkLineEnds(kind, sheet);
   const header = findHeader(kind, sheet.rows);
   const body = sheet.rows.slice(header.index + 1);
   while (body.at(-1)?.every(isBlank)) body.pop();

@@ -27,7 +27,11 @@ export function fileRoutes(route: Route, store: Store): void {
     return (await siteById(store.db, siteId)).id;
   }
 
-  route(filesApi.import, async ({ user, params: { kind }, query: { siteId, preview = false }, body: bytes }) => {
+  route(filesApi.import, async ({ user, params: { kind }, query, body: bytes, request: { headers } }) => {
+    if (/^multipart\//i.test(headers['content-type'] ?? '')) {
+      throw refusal('bad_file', "Send the file's bytes as the body, not in a form. With curl, use --data-binary.");
+    }
+    const { siteId, preview = false } = query;
     const request = { kind, bytes, preview, actorId: user.id, siteId: await checkedSite(user, kind, siteId) };
     return oneAtATime(store, () => importFile(store, request));
   });

@@ -28,6 +28,8 @@ const STATUS: Partial<Record<RefusalCode, number>> = {
 function asRefusal(error: FastifyError, request: FastifyRequest): Refusal {
   if (error instanceof Refusal) return error;
   if (error.statusCode === 413) return refusal('too_large', `${request.routeOptions.bodyLimit / 2 ** 20} MB`);
+  if (error.statusCode === 415)
+    return refusal('invalid', 'Send the body as JSON, with Content-Type: application/json.');
   if (error.statusCode && error.statusCode < 500) return refusal('invalid', error.message);
   // A database's message can quote the row, and so a customer; its code and the stack say enough.
   const frames = error.stack?.split('\n').filter((line) => line.trimStart().startsWith('at '));

@@ -38,6 +38,12 @@ describeApi('access', (server) => {
     }
   });
 
+  test('a body of another type than JSON is told what to send', async () => {
+    const headers = { 'content-type': 'application/x-www-form-urlencoded' };
+    const response = await server.app.inject({ method: 'POST', url: '/api/auth/code', headers, payload: '{}' });
+    expect(response.json()).toMatchObject({ code: 'invalid', detail: expect.stringContaining('application/json') });
+  });
+
   test('a real server has no sample accounts', async () => {
     expect((await new Client(server).refused(demoApi.people)).status).toBe(404);
   });
