@@ -33,6 +33,18 @@ describeApi('what a delivery shows', (server) => {
     return answers.map(({ body }) => body).join('\n');
   }
 
+  test("a driver's note about the customer does not show to the pool", async () => {
+    const w = await Warehouse.open(server);
+    const [task, other] = [await w.assigned(DELIVERY), await w.person()];
+    const [id, text] = [task.id, `${DELIVERY.customerName} has moved`];
+    const photoId = await uploadPhoto(w.worker, task);
+    await push(w.worker, stamp({ kind: 'failed', taskId: id, photoId, reason: 'other', text }));
+    await w.supervisor.call(tasksApi.reassign, { id, body: { assigneeId: other.id } });
+    expect(await everythingShownTo(other, w.site.id, id)).toContain(text);
+    await w.supervisor.call(tasksApi.reassign, { id, body: { assigneeId: null } });
+    expect(await everythingShownTo(other, w.site.id, id)).not.toMatch(CUSTOMER);
+  });
+
   test('no answer to a worker holds the code, and the customer shows only to the assignee while it is live', async () => {
     const w = await Warehouse.open(server);
     const other = await w.person();

@@ -34,6 +34,8 @@ export async function taskDetail(db: Db, user: User, id: string): Promise<TaskDe
     .where('taskId', '=', id)
     .orderBy('id')
     .execute();
+  // What a driver writes at the door, such as why the delivery failed, can name the customer.
+  const hidesCustomer = task.type === 'delivery' && task.customerName === null;
   // A proof names the recipient.
   const proofs = isSupervisor(user)
     ? await db
@@ -46,7 +48,11 @@ export async function taskDetail(db: Db, user: User, id: string): Promise<TaskDe
     : [];
   return {
     ...task,
-    events: events.map((event) => ({ ...event, id: String(event.id) })),
+    events: events.map((event) => ({
+      ...event,
+      id: String(event.id),
+      ...(hidesCustomer && event.actorId !== user.id && { note: null, overrideNote: null }),
+    })),
     counts: await listCounts(db, { taskId: id }),
     proofs: proofs.map((proof) => ({
       ...proof,
