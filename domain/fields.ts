@@ -21,7 +21,7 @@ export function wholeNumberField(min: number, max: number): z.ZodNumber {
 export const idField = z.string('Choose one').regex(/^[\w-]{1,64}$/, 'This is not an id');
 export const uuidField = z.guid('This is not a UUID');
 export const timeField = z.iso
-  .datetime({ offset: true, error: 'Use an ISO 8601 time' })
+  .datetime({ offset: true, error: 'Use an ISO 8601 time', abort: true })
   .refine((time) => time >= '1970' && time < '9999', 'Use a year from 1970 to 9998');
 export const qtyField = wholeNumberField(0, MAX_QTY);
 export const positiveQtyField = wholeNumberField(1, MAX_QTY);

@@ -29,3 +29,7 @@ test.each([
 test.each([north(301), { ...north(301), target: SITE }])('301 m with no note is refused', (place) => {
   expect(() => checkPlace(place, SITE, undefined)).toThrow('You are 301 m away');
 });
+
+test('a long way is given in kilometres', () => {
+  expect(() => checkPlace(north(14_000), SITE, undefined)).toThrow('You are 14.0 km away');
+});

@@ -1,4 +1,5 @@
 import { MAX_CODE_TRIES, MAX_HELD_TASKS, MINUTE_MS, NEARBY_METRES, UNDO_WINDOW_MS } from './limits';
+import { distanceWords } from './words';
 
 /** Every cause for saying no, in words that a worker can act on. The keys are the API's stable codes. */
 const WORDS = {
@@ -39,7 +40,7 @@ const WORDS = {
   nothing_to_undo: () => 'There is no recorded move to undo.',
   undo_expired: () => `A move can be undone for ${UNDO_WINDOW_MS / MINUTE_MS} minutes. Ask a supervisor.`,
   too_far: (metres: number) =>
-    `You are ${Math.round(metres)} m away, and must be within ${NEARBY_METRES} m. Add a supervisor's override note.`,
+    `You are ${metres < 1000 ? `${Math.round(metres)} m` : distanceWords(metres)} away, and must be within ${NEARBY_METRES} m. Add a supervisor's override note.`,
 
   task_taken: () => 'Task already taken',
   already_yours: () => 'This task is already yours.',
@@ -51,6 +52,8 @@ const WORDS = {
   task_reassigned: () => 'A supervisor gave this task to someone else.',
   task_finished: () => 'This task is already finished.',
   task_changed: () => 'This task changed while you were editing it. Open it again.',
+  line_outdated: (line: number, name: string) =>
+    `Line ${line} needs ${name}, which has been deleted. Cancel this task, and create a new one.`,
   line_removed: () => 'A supervisor removed this line from the task.',
   line_started: (line: number) => `Line ${line} has work recorded on it, so it cannot be changed or removed.`,
   lines_pending: (lines: number) => `${lines} ${lines === 1 ? 'line is' : 'lines are'} still to do.`,
@@ -60,6 +63,7 @@ const WORDS = {
   code_locked: () => `The code was wrong ${MAX_CODE_TRIES} times. Enter the recipient's name instead.`,
   photo_missing: () => 'The photo for this delivery has not reached the server. Take it again.',
   recount_needed: (bin: string) => `More has left ${bin} since the count than was counted. Ask for a recount.`,
+  count_replaced: (bin: string) => `A newer count of ${bin} has replaced this one.`,
   already_settled: () => 'This has already been settled.',
 } satisfies Record<string, (...facts: never[]) => string>;
 

@@ -1,5 +1,6 @@
 import { noted } from '@fieldops/domain/changes/task-rules';
 import { nameOf, type User } from '@fieldops/domain/people';
+import { refusal } from '@fieldops/domain/refusals';
 import {
   checkAcceptable,
   checkAssignable,
@@ -10,6 +11,7 @@ import {
 import type { Task } from '@fieldops/domain/tasks/task';
 import type { Tx } from '../db/transaction';
 import { lockUser, requireSite } from '../people/users';
+import { SiteStock } from '../stock/site-stock';
 import { taskById } from './queries';
 import { saveProgress } from './save';
 
@@ -47,12 +49,29 @@ export async function acceptTask(tx: Tx, user: User, id: string, version: number
   return giveTo(tx, worker, task, worker, 'Accepted from the pool');
 }
 
+/** A failed task does not keep its bins and items from being deleted, and without them it cannot be done. */
+async function checkStillDoable(tx: Tx, { siteId, lines }: Task): Promise<void> {
+  const stock = new SiteStock(tx, siteId);
+  await stock.loadRecords(
+    lines.flatMap(({ fromLocationId, toLocationId }) => [fromLocationId, toLocationId]).filter((id) => id !== null),
+    lines.flatMap(({ itemId }) => itemId ?? []),
+  );
+  for (const [index, line] of lines.entries()) {
+    const deleted =
+      (line.itemId && !stock.item(line.itemId) && line.itemName) ||
+      (line.fromLocationId && !stock.location(line.fromLocationId) && line.fromCode) ||
+      (line.toLocationId && !stock.location(line.toLocationId) && line.toCode);
+    if (deleted && line.state === 'pending') throw refusal('line_outdated', index + 1, deleted);
+  }
+}
+
 /** Gives a task, whose site is held, to a worker or back to the pool. Done lines stay done. */
 export async function handOver(tx: Tx, supervisor: User, task: Task, assigneeId: string | null): Promise<Task> {
   const unchanged = task.assigneeId === assigneeId && (isHeld(task.status) || task.status === 'open');
   if (unchanged) return task;
   checkTransition(task.status, assigneeId ? 'assigned' : 'open');
   if (assigneeId === null) return giveTo(tx, supervisor, task, null, 'Returned to the open pool');
+  if (task.status === 'failed') await checkStillDoable(tx, task);
   const { worker, held } = await holdWorker(tx, assigneeId);
   checkAssignable(worker, task, held);
   return giveTo(tx, supervisor, task, worker, `Assigned to ${nameOf(worker)}`);

@@ -12,6 +12,7 @@ import { newId, randomDigits } from '../db/ids';
 import { iso } from '../db/time';
 import type { Tx } from '../db/transaction';
 import { requireSite } from '../people/users';
+import { SiteStock } from '../stock/site-stock';
 import { handOver, holdTask } from './assignment';
 import { replaceLines } from './lines';
 import { taskById } from './queries';
@@ -108,15 +109,19 @@ export async function editTask(
 
 const COUNT_DUE_MS = 60 * MINUTE_MS;
 
-/** Posts a count of these bins to the pool, leaving out any that an open count already covers. */
+/** Posts a count of these bins to the pool, leaving out any that is deleted or that an open count already covers. */
 export async function raiseCount(tx: Tx, supervisor: User, siteId: string, binIds: readonly string[]): Promise<void> {
+  const stock = new SiteStock(tx, siteId);
+  await stock.loadRecords([...binIds], []);
+  const standing = binIds.filter((id) => stock.location(id));
+  if (standing.length === 0) throw refusal('not_found', 'That bin');
   const covered = await tx.db
     .selectFrom('tasks')
     .innerJoin('taskLines', 'taskLines.taskId', 'tasks.id')
     .select('fromLocationId')
     .where((eb) => eb.and({ 'tasks.siteId': siteId, status: 'open', type: 'reconcile', state: 'pending', removed: 0 }))
     .execute();
-  const lines = binIds
+  const lines = standing
     .filter((id) => !covered.some(({ fromLocationId }) => fromLocationId === id))
     .map((fromLocationId) => ({ fromLocationId }));
   if (lines.length > 0)

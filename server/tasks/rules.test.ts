@@ -47,6 +47,26 @@ describeApi('task states', (server) => {
     ]);
   });
 
+  test('a failed task cannot be given out again once a bin that it needs is deleted', async () => {
+    const w = await Warehouse.open(server);
+    const task = await w.assigned();
+    await push(w.worker, become(task, 'failed'));
+    await w.admin.call(catalogApi.deleteLocation, { id: w.b.id });
+    expect(
+      await w.supervisor.refused(tasksApi.reassign, { id: task.id, body: { assigneeId: w.worker.id } }),
+    ).toMatchObject({ code: 'line_outdated', detail: expect.stringContaining('Line 1 needs B,') });
+  });
+
+  test('a count raised for a refused move leaves out a bin that has been deleted', async () => {
+    const w = await Warehouse.open(server);
+    const move = w.move(11);
+    await push(w.worker, move);
+    await w.admin.call(catalogApi.deleteLocation, { id: w.b.id });
+    await w.supervisor.call(stockApi.settle, { id: move.id, body: { action: 'count' } });
+    const { tasks } = await w.worker.call(tasksApi.pool);
+    expect((await detail(w, tasks[0]!)).lines.map(({ fromCode }) => fromCode)).toEqual(['A']);
+  });
+
   test('a worker cannot cancel, and nobody can cancel, reassign or edit a completed task', async () => {
     const w = await Warehouse.open(server);
     const task = await w.assigned();
