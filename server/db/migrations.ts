@@ -14,7 +14,7 @@ import { importSteps } from './import-steps-migration';
 type Column =
   'text' | 'text?' | 'whole' | 'whole?' | 'real' | 'real?' | 'bytes' | 'serial' | `${string}.id` | `${string}.id?`;
 
-function firstRelease(dialect: Dialect): Migration {
+export function firstRelease(dialect: Dialect): Migration {
   const postgres = dialect === 'postgres';
   // Text sorts by its bytes on both databases, whatever the cluster's locale.
   const text = sql.raw(postgres ? 'text collate "C"' : 'text');
