@@ -9,6 +9,7 @@ import {
   isHeld,
 } from '@fieldops/domain/tasks/states';
 import type { Task } from '@fieldops/domain/tasks/task';
+import { siteById } from '../catalog/sites';
 import type { Tx } from '../db/transaction';
 import { lockUser, requireSite } from '../people/users';
 import { SiteStock } from '../stock/site-stock';
@@ -49,8 +50,9 @@ export async function acceptTask(tx: Tx, user: User, id: string, version: number
   return giveTo(tx, worker, task, worker, 'Accepted from the pool');
 }
 
-/** A failed task does not keep its bins and items from being deleted, and without them it cannot be done. */
+/** A failed task does not keep its site, bins and items from being deleted, and without them it cannot be done. */
 async function checkStillDoable(tx: Tx, { siteId, lines }: Task): Promise<void> {
+  await siteById(tx.db, siteId);
   const stock = new SiteStock(tx, siteId);
   await stock.loadRecords(
     lines.flatMap(({ fromLocationId, toLocationId }) => [fromLocationId, toLocationId]).filter((id) => id !== null),

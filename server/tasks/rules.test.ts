@@ -57,6 +57,16 @@ describeApi('task states', (server) => {
     ).toMatchObject({ code: 'line_outdated', detail: expect.stringContaining('Line 1 needs B,') });
   });
 
+  test('nor once its site is deleted', async () => {
+    const w = await Warehouse.open(server);
+    await w.stock(w.a, -10);
+    const task = await w.assigned(PICKUP);
+    await push(w.worker, become(task, 'failed'));
+    await w.admin.call(catalogApi.deleteSite, { id: w.site.id });
+    const problem = await w.admin.refused(tasksApi.reassign, { id: task.id, body: { assigneeId: w.admin.id } });
+    expect(problem.code).toBe('not_found');
+  });
+
   test('a count raised for a refused move leaves out a bin that has been deleted', async () => {
     const w = await Warehouse.open(server);
     const move = w.move(11);
