@@ -140,6 +140,28 @@ describeApi('files as people save them', (server) => {
     ]);
   });
 
+  test('a number that the sheet shows with leading zeros keeps them', async () => {
+    const padded = { xml: ' s="2"><v>12</v>' };
+    const file = workbook({
+      S: [
+        ['code', 'capacity'],
+        [padded, padded],
+        [12, 12],
+      ],
+    });
+    expect((await office.load('locations', file, PREVIEW)).sample).toEqual([
+      ['0012', '12'],
+      ['12', '12'],
+    ]);
+  });
+
+  test('a sheet that is only a chart is passed over', async () => {
+    const parts = unzipSync(workbook({ Chart: [], S: TABLE }));
+    const path = 'xl/_rels/workbook.xml.rels';
+    parts[path] = strToU8(strFromU8(parts[path]!).replace('/worksheet"', '/chartsheet"'));
+    expect(await office.load('items', Buffer.from(zipSync(parts)), PREVIEW)).toMatchObject({ sheet: 'S', rows: 2 });
+  });
+
   test('a stray cell in the far corner of a sheet does not exhaust the server', async () => {
     const parts = unzipSync(workbook({ S: TABLE }));
     const stray = '<row r="1000000"><c r="XFD1000000"><v>1</v></c></row></sheetData>';

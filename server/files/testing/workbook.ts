@@ -1,6 +1,6 @@
 import { strToU8, zipSync } from 'fflate';
 
-/** `xml` is what follows the cell's address, for a formula, a date (`s="1"`) or an error. */
+/** `xml` is what follows the cell's address, for a formula, a date (`s="1"`), the format `0000` (`s="2"`) or an error. */
 export type WorkbookCell = string | number | boolean | null | { xml: string };
 
 const MAIN = 'xmlns="http://schemas.openxmlformats.org/spreadsheetml/2006/main"';
@@ -36,6 +36,8 @@ export function workbook(sheets: Record<string, WorkbookCell[][]>): Buffer {
   parts['xl/workbook.xml'] = `<workbook ${MAIN} xmlns:r="${RELATIONS}"><sheets>${listed}</sheets></workbook>`;
   parts['xl/_rels/workbook.xml.rels'] = `<Relationships>${linked}</Relationships>`;
   parts['xl/sharedStrings.xml'] = `<sst ${MAIN}>${shared.join('')}</sst>`;
-  parts['xl/styles.xml'] = `<styleSheet ${MAIN}><cellXfs><xf numFmtId="0"/><xf numFmtId="14"/></cellXfs></styleSheet>`;
+  const formats = '<numFmts><numFmt numFmtId="164" formatCode="0000"/></numFmts>';
+  const styles = '<cellXfs><xf numFmtId="0"/><xf numFmtId="14"/><xf numFmtId="164"/></cellXfs>';
+  parts['xl/styles.xml'] = `<styleSheet ${MAIN}>${formats}${styles}</styleSheet>`;
   return Buffer.from(zipSync(Object.fromEntries(Object.entries(parts).map(([path, xml]) => [path, strToU8(xml)]))));
 }
