@@ -12,6 +12,8 @@ import { handOver } from '../tasks/assignment';
 import { heldTasks } from '../tasks/queries';
 import { countAdmins, lockUser, saveUser, siteIdsFor, toUser } from './users';
 
+const byName = new Intl.Collator('en', { numeric: true });
+
 function waitsForApproval(user: User): boolean {
   return user.active && (user.roleRequested !== null || (user.role !== 'admin' && user.siteIds.length === 0));
 }
@@ -44,7 +46,7 @@ export async function listPeople(
       (a, b) =>
         Number(waitsForApproval(b)) - Number(waitsForApproval(a)) ||
         Number(b.active) - Number(a.active) ||
-        nameOf(a).localeCompare(nameOf(b), 'en', { numeric: true }),
+        byName.compare(nameOf(a), nameOf(b)),
     );
   return pageOfList(people, query.cursor);
 }
