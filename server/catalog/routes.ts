@@ -1,7 +1,7 @@
 import { catalogApi } from '@fieldops/domain/api/catalog';
 import type { Store } from '../db/store';
 import type { Route } from '../http/router';
-import { requireSite } from '../people/users';
+import { requireNamedSite } from '../people/users';
 import { createItem, deleteItem, listItems, updateItem } from './items';
 import { createLocation, deleteLocation, listLocations, updateLocation } from './locations';
 import { readScan } from './scans';
@@ -14,7 +14,7 @@ export function catalogRoutes(route: Route, store: Store): void {
   route(catalogApi.deleteSite, ({ params }) => store.write((tx) => deleteSite(tx, params.id)));
 
   route(catalogApi.locations, async ({ user, query }) => {
-    requireSite(user, query.siteId);
+    await requireNamedSite(store.db, user, query.siteId);
     const { rows, nextCursor } = await listLocations(store.db, query);
     return { locations: rows, nextCursor };
   });
@@ -31,7 +31,7 @@ export function catalogRoutes(route: Route, store: Store): void {
   route(catalogApi.deleteItem, ({ params }) => store.write((tx) => deleteItem(tx, params.id)));
 
   route(catalogApi.scan, async ({ user, body }) => {
-    requireSite(user, body.siteId);
+    await requireNamedSite(store.db, user, body.siteId);
     const scan = await readScan(store.db, body.siteId, body.code);
     if (scan.kind === 'item') return { kind: scan.kind, id: scan.item.id, name: scan.item.name, qty: scan.qty };
     return scan.kind === 'location'

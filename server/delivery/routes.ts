@@ -4,7 +4,7 @@ import { estimateMinutes, metresBetween } from '@fieldops/domain/geo';
 import { siteById } from '../catalog/sites';
 import type { Store } from '../db/store';
 import type { Route } from '../http/router';
-import { requireSite } from '../people/users';
+import { requireNamedSite } from '../people/users';
 import { visibleTask } from '../tasks/detail';
 import { searchAddresses } from './addresses';
 import { photoBytes, storePhoto } from './photos';
@@ -25,7 +25,7 @@ export function deliveryRoutes(route: Route, store: Store): void {
 
   route(deliveryApi.ping, ({ user, body }) => recordPing(store, user, body));
   route(deliveryApi.drivers, async ({ user, query }) => {
-    requireSite(user, query.siteId);
+    await requireNamedSite(store.db, user, query.siteId);
     return { drivers: await driversAt(store.db, query.siteId) };
   });
   route(deliveryApi.addresses, async ({ user, query }) => ({

@@ -123,6 +123,14 @@ describeApi('access', (server) => {
     expect(siteBound.filter((spec) => !covered.includes(spec)).map(nameOf)).toEqual([]);
   });
 
+  test('an admin who mistypes a site is told, and not shown an empty one', async () => {
+    const { admin } = await Warehouse.open(server);
+    const query = { siteId: 'mistyped' };
+    const lists = [catalogApi.locations, deliveryApi.drivers, stockApi.levels, tasksApi.list, tasksApi.dashboard];
+    for (const spec of lists) expect((await admin.refused(spec, { query })).code, nameOf(spec)).toBe('not_found');
+    expect((await admin.refused(catalogApi.scan, { body: { ...query, code: 'A' } })).code).toBe('not_found');
+  });
+
   test("a task cannot name another site's bin or worker", async () => {
     const [w, far] = [await Warehouse.open(server), await Warehouse.open(server)];
     const refusalOf = async (given: object) =>

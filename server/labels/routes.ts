@@ -2,13 +2,13 @@ import { labelsApi, PAPERS } from '@fieldops/domain/api/labels';
 import type { Store } from '../db/store';
 import { noteLabelsMade } from '../files/setup';
 import type { Route } from '../http/router';
-import { requireSite } from '../people/users';
+import { requireNamedSite } from '../people/users';
 import { selectLabels } from './selection';
 import { labelSheet } from './sheet';
 
 export function labelRoutes(route: Route, store: Store): void {
   route(labelsApi.sheet, async ({ user, query }) => {
-    requireSite(user, query.siteId);
+    await requireNamedSite(store.db, user, query.siteId);
     const labels = await selectLabels(store.db, query);
     if (query.kind === 'locations') await noteLabelsMade(store.db);
     return labelSheet(labels, PAPERS[query.paper]);

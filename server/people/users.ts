@@ -77,10 +77,18 @@ export function requireSite(user: User, siteId: string): void {
   if (!canEnterSite(user, siteId)) throw refusal('not_allowed');
 }
 
+/** For an id that the caller gave. An admin may enter any site, so a mistyped one would look like an empty site. */
+export async function requireNamedSite(db: Db, user: User, siteId: string): Promise<void> {
+  requireSite(user, siteId);
+  if (user.siteIds.includes(siteId)) return;
+  const site = await db.selectFrom('sites').select('id').where('id', '=', siteId).executeTakeFirst();
+  if (!site) throw refusal('not_found', 'That site');
+}
+
 /** All of a person's sites, or just the one that they name. */
 export async function siteIdsFor(db: Db, user: User, only?: string): Promise<string[]> {
   if (only !== undefined) {
-    requireSite(user, only);
+    await requireNamedSite(db, user, only);
     return [only];
   }
   if (user.role !== 'admin') return user.siteIds;

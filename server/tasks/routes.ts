@@ -4,7 +4,7 @@ import type { Task } from '@fieldops/domain/tasks/task';
 import type { Store } from '../db/store';
 import type { Tx } from '../db/transaction';
 import type { Route } from '../http/router';
-import { requireSite } from '../people/users';
+import { requireNamedSite } from '../people/users';
 import { countAttention } from '../stock/cases';
 import { acceptTask, cancelTask, handOver, holdTask } from './assignment';
 import { createTask, editTask } from './authoring';
@@ -20,7 +20,7 @@ export function taskRoutes(route: Route, store: Store): void {
     return { tasks: rows, nextCursor };
   });
   route(tasksApi.dashboard, async ({ user, query }) => {
-    requireSite(user, query.siteId);
+    await requireNamedSite(store.db, user, query.siteId);
     return {
       counts: await countByStatus(store.db, query.siteId),
       attention: await countAttention(store.db, query.siteId),
