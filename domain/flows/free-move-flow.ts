@@ -6,7 +6,7 @@ import { MAX_MOVE_ITEMS, MAX_QTY } from '../limits';
 import { canMoveStock } from '../people';
 import { orRefusal, Refusal, refusal } from '../refusals';
 import { type Claim, claimsAtRisk, type Floor } from '../stock/floor';
-import { binCode, describeLoad, type Transfer } from '../stock/transfers';
+import { binCode, describeLoad } from '../stock/transfers';
 import { taskLabel } from '../tasks/task';
 import {
   type Attempts,
@@ -49,10 +49,6 @@ export type FloorFacts = Facts & { stock: Floor };
 
 export function startFreeMove(sourceId: string, typed: boolean = false): FreeMoveDraft {
   return { ...NO_ATTEMPTS, typed, sourceId, carried: [], heldDestinationId: null };
-}
-
-function carriedTransfers(draft: FreeMoveDraft): Transfer[] {
-  return draft.carried.map((load) => ({ ...load, fromLocationId: draft.sourceId, toLocationId: null }));
 }
 
 export function promptForFreeMove(draft: FreeMoveDraft, floor: Floor): Prompt {
