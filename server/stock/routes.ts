@@ -2,7 +2,7 @@ import { stockApi } from '@fieldops/domain/api/stock';
 import { PAGE_SIZE } from '@fieldops/domain/limits';
 import type { Store } from '../db/store';
 import type { Route } from '../http/router';
-import { requireSite } from '../people/users';
+import { requireNamedSite } from '../people/users';
 import { toCase, unsettledCases } from './cases';
 import { decideCount, listCounts } from './counts';
 import { listLevels } from './levels';
@@ -21,7 +21,7 @@ export function stockRoutes(route: Route, store: Store): void {
   });
 
   route(stockApi.attention, async ({ user, query }) => {
-    requireSite(user, query.siteId);
+    await requireNamedSite(store.db, user, query.siteId);
     return {
       cases: (await unsettledCases(store.db, query)).rows.map(toCase),
       counts: await listCounts(store.db, { siteId: query.siteId, state: 'pending' }, PAGE_SIZE),
@@ -29,7 +29,7 @@ export function stockRoutes(route: Route, store: Store): void {
   });
 
   route(stockApi.refusals, async ({ user, query }) => {
-    requireSite(user, query.siteId);
+    await requireNamedSite(store.db, user, query.siteId);
     const { rows, nextCursor } = await unsettledCases(store.db, { ...query, kind: 'refusal' });
     return { refusals: rows.map((row) => ({ ...toCase(row), change: JSON.parse(row.change) })), nextCursor };
   });
