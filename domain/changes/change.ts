@@ -40,6 +40,12 @@ export const FAIL_REASON_WORDS: Record<FailReason, string> = {
   other: 'Other',
 };
 
+/** A reason may also be given in its words, such as "customer absent". */
+const failReasonField = z.preprocess(
+  (reason) => (typeof reason === 'string' ? reason.replace(' ', '_') : reason),
+  failReasonSchema,
+);
+
 export const changeSchema = z.discriminatedUnion('kind', [
   onTask.extend({ kind: z.literal('status'), to: taskStatusSchema }),
   onTask
@@ -92,7 +98,7 @@ export const changeSchema = z.discriminatedUnion('kind', [
     })
     .refine((proof) => proof.name || proof.code, { path: ['name'], error: "Give the recipient's name or the code" }),
   onTask
-    .extend({ kind: z.literal('failed'), photoId: idField, reason: failReasonSchema, text: omittable(noteField) })
+    .extend({ kind: z.literal('failed'), photoId: idField, reason: failReasonField, text: omittable(noteField) })
     .refine((proof) => proof.reason !== 'other' || proof.text, { path: ['text'], error: 'Say what happened' }),
 ]);
 

@@ -117,10 +117,17 @@ describeApi('counts', (server) => {
     expect(await w.levels()).toEqual([6, 4, 0]);
   });
 
+  test('a count made offline before the opening stock was entered is not added on top of it', async () => {
+    const w = await Warehouse.open(server);
+    const id = await w.countA(5, 2 * 24 * 60);
+    expect(await w.supervisor.call(stockApi.approveCount, { id })).toMatchObject({ systemQty: 10, variance: -5 });
+    expect(await w.levels()).toEqual([5, 0, 0]);
+  });
+
   test('a newer count replaces an older one', async () => {
     const w = await Warehouse.open(server);
     const [older, newer] = [await w.countA(7, 10), await w.countA(8, 5)];
-    expect((await w.supervisor.refused(stockApi.approveCount, { id: older })).code).toBe('already_settled');
+    expect((await w.supervisor.refused(stockApi.approveCount, { id: older })).code).toBe('count_replaced');
     await w.supervisor.call(stockApi.approveCount, { id: newer });
     expect(await w.levels()).toEqual([8, 0, 0]);
   });

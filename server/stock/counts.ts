@@ -63,13 +63,14 @@ export async function listCounts(
   });
 }
 
-/** The level less whatever happened after the given time. */
+/** The level less whatever happened after the given time. Opening stock was there all along, whenever it was entered. */
 async function levelAsOf(db: Db, locationId: string, itemId: string, at: string): Promise<number> {
   const later = await db
     .selectFrom('movements')
     .select(['itemId', 'fromLocationId', 'toLocationId', 'qty'])
     .where('itemId', '=', itemId)
     .where('at', '>', at)
+    .where('kind', '!=', 'opening')
     .execute();
   const since = levelChanges(later).find((change) => change.locationId === locationId)?.delta ?? 0;
   return (await levelOf(db, locationId, itemId)) - since;
@@ -131,6 +132,7 @@ export async function decideCount(
   await tx.holdSite(siteId);
   const count = await countById(tx.db, id);
   if (count.state === state) return count;
+  if (count.state === 'replaced') throw refusal('count_replaced', count.locationCode);
   if (count.state !== 'pending') throw refusal('already_settled');
 
   const what = `${count.itemName} in ${count.locationCode}: ${count.systemQty} on record, ${count.countedQty} counted`;
