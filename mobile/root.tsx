@@ -3,11 +3,11 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect, useState } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import regular from '@/assets/fonts/inter-400.ttf';
 import medium from '@/assets/fonts/inter-600.ttf';
 import heavy from '@/assets/fonts/inter-800.ttf';
+import { GestureRoot } from '@/components/gesture-root';
 import { NoticeBar } from '@/components/notice-bar';
 import { OverrideSheet } from '@/components/override-sheet';
 import { Trouble } from '@/components/states';
@@ -42,7 +42,7 @@ export function Root(): ReactElement {
     startApp().catch((error: Error) => setFailure(new Error(`This phone's storage cannot be read: ${error.message}`)));
   }, []);
   return (
-    <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.page }}>
+    <GestureRoot style={{ flex: 1, backgroundColor: colors.page }}>
       <SafeAreaProvider>
         <QueryClientProvider client={queryClient}>
           <StatusBar style={colors === PALETTES.dark ? 'light' : 'dark'} />
@@ -55,6 +55,6 @@ export function Root(): ReactElement {
           )}
         </QueryClientProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

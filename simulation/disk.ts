@@ -1,4 +1,5 @@
 import type { ListedShelf, PhotoShelf, Shelf } from '../mobile/services/storage-ports';
+import { oneByOne } from '../mobile/testing/shelves';
 import type { Happening } from './journal';
 import type { Host } from './scheduler';
 import type { World } from './world';
@@ -27,7 +28,7 @@ export class Disk {
   shelvesFor(host: Host): Shelves {
     const keys = (): Promise<string[]> => this.inTurn(host, 'read', () => [...this.records.keys()]);
     return {
-      records: { ...this.shelf(host, this.records), keys },
+      records: oneByOne({ ...this.shelf(host, this.records), keys }),
       files: this.shelf(host, this.files, (text) => text.slice(0, text.length / 2)),
       photos: this.shelf(host, this.photos, (bytes) => bytes.slice(0, bytes.byteLength / 2)),
     };

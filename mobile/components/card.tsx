@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import type { IconName } from '@/constants/icons';
 import { SPACE, tint, type Tone } from '@/constants/theme';
@@ -48,7 +48,7 @@ interface RowProps {
 }
 
 /** One entry of a card: an icon, two lines of text, and something at the end. */
-export function Row({ title, detail, icon, tone, end, children, onPress }: RowProps): ReactElement {
+export const Row = memo(function Row({ title, detail, icon, tone, end, children, onPress }: RowProps): ReactElement {
   const content = (
     <>
       {icon && <IconTile name={icon} tone={tone} />}
@@ -70,9 +70,17 @@ export function Row({ title, detail, icon, tone, end, children, onPress }: RowPr
       {content}
     </Pressable>
   );
-}
+});
 
-export function Pill({ label, tone = 'muted', icon }: { label: string; tone?: Tone; icon?: IconName }): ReactElement {
+export const Pill = memo(function Pill({
+  label,
+  tone = 'muted',
+  icon,
+}: {
+  label: string;
+  tone?: Tone;
+  icon?: IconName;
+}): ReactElement {
   return (
     <View style={[styles.pill, { backgroundColor: tint(useColors()[tone]) }]}>
       {icon && <Icon name={icon} tone={tone} size={13} />}
@@ -81,7 +89,7 @@ export function Pill({ label, tone = 'muted', icon }: { label: string; tone?: To
       </Words>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { borderRadius: SPACE.radius, borderWidth: 1, padding: 14, gap: SPACE.gap },

@@ -1,11 +1,11 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { IconName } from '@/constants/icons';
 import { tint, type Tone } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 
-export function Icon({
+export const Icon = memo(function Icon({
   name,
   tone = 'muted',
   size = 20,
@@ -15,9 +15,9 @@ export function Icon({
   size?: number;
 }): ReactElement {
   return <Ionicons aria-hidden name={name} size={size} color={useColors()[tone]} />;
-}
+});
 
-export function IconTile({
+export const IconTile = memo(function IconTile({
   name,
   tone = 'accent',
   size = 44,
@@ -41,4 +41,4 @@ export function IconTile({
       <Icon name={name} tone={tone} size={size / 2} />
     </View>
   );
-}
+});

@@ -1,20 +1,37 @@
 import { isStart } from '@fieldops/domain/changes/change';
 import { plural } from '@fieldops/domain/words';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Pressable } from 'react-native';
 import { SPACE, tint } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 import { useRoutes } from '@/hooks/use-routes';
+import type { Progress } from '@/services/mirror';
 import { usePhone } from '@/stores/session';
-import { Across } from './card';
+import { Across, Card } from './card';
 import { Icon } from './icon';
+import { ProgressBar } from './progress-bar';
 import { Words } from './words';
 
 const TROUBLE_WORDS = { offline: 'Offline', server: 'The server is in trouble', storage: 'This phone cannot save' };
 
-export function SyncBanner(): ReactElement | null {
-  const { trouble, entries } = usePhone();
+const COPY_WORDS = { catalog: 'Copying the catalog', stock: 'Copying bins and stock' };
+
+function CopyProgress({ of, done, total }: Progress): ReactElement {
+  return (
+    <Card>
+      <Words kind="strong">{COPY_WORDS[of]}</Words>
+      <ProgressBar label={COPY_WORDS[of]} share={done / total} />
+      <Words kind="small">
+        {done.toLocaleString('en-US')} of {plural(total, 'record')}, for scanning with no signal
+      </Words>
+    </Card>
+  );
+}
+
+export const SyncBanner = memo(function SyncBanner(): ReactElement | null {
+  const { trouble, entries, progress } = usePhone();
   const [colors, routes] = [useColors(), useRoutes()];
+  if (progress) return <CopyProgress {...progress} />;
   const count = (state: string): number =>
     entries.filter((entry) => entry.state === state && !isStart(entry.change)).length;
   const parked = entries.filter(({ state }) => state === 'parked').length;
@@ -47,4 +64,4 @@ export function SyncBanner(): ReactElement | null {
       </Across>
     </Pressable>
   );
-}
+});

@@ -1,9 +1,9 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { FONTS, type Tone } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 
-export function Words({
+export const Words = memo(function Words({
   kind = 'body',
   tone,
   centred,
@@ -12,7 +12,7 @@ export function Words({
 }: TextProps & { kind?: keyof typeof kinds; tone?: Tone; centred?: boolean }): ReactElement {
   const color = useColors()[tone ?? (kind === 'small' || kind === 'label' ? 'muted' : 'text')];
   return <Text {...rest} style={[kinds[kind], { color }, centred && { textAlign: 'center' }, style]} />;
-}
+});
 
 const kinds = StyleSheet.create({
   figure: { fontFamily: FONTS.heavy, fontSize: 40 },

@@ -1,9 +1,20 @@
-import { useColorScheme } from 'react-native';
+import { Appearance } from 'react-native';
+import { create } from 'zustand';
 import { type Colors, PALETTES } from '@/constants/theme';
 import { usePreferences } from '@/stores/preferences';
 
-export function useColors(): Colors {
-  const system = useColorScheme() === 'light' ? 'light' : 'dark';
-  const theme = usePreferences((state) => state.theme);
+function chosenColors(): Colors {
+  const system = Appearance.getColorScheme() === 'light' ? 'light' : 'dark';
+  const { theme } = usePreferences.getState();
   return PALETTES[theme === 'system' ? system : theme];
+}
+
+// Nearly every component asks, so the system is followed once, here.
+const usePalette = create<Colors>(chosenColors);
+const follow = (): void => usePalette.setState(chosenColors(), true);
+Appearance.addChangeListener(follow);
+usePreferences.subscribe(follow);
+
+export function useColors(): Colors {
+  return usePalette();
 }

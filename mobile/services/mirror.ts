@@ -1,32 +1,50 @@
 import { type Cursors, type Delta, MAX_ASKED_OUTCOMES, type Pool, syncApi, type Work } from '@fieldops/domain/api/sync';
 import type { Outcome } from '@fieldops/domain/changes/change';
 import type { Call } from './api';
+import { rowsIn, slicesOf } from './deltas';
 import { SiteCopy } from './site-copy';
 import { readJson, type Shelf } from './storage-ports';
 
-/** Written after its pages, in one write: a pull is on disk whole, with its outcomes, or not at all. */
-interface Head {
-  cursors: Cursors;
+interface Files {
+  /** Every file of the copy: the packed tables, and then the deltas since, oldest first. */
   pages: string[];
+  /** By table name. The first release had none, and kept only deltas. */
+  tables?: Record<string, { page: string; length: number }>;
+}
+
+/** Written after its files, in one write: a pull is on disk whole, with its outcomes, or not at all. */
+interface Head extends Files {
+  cursors: Cursors;
   work?: Work;
   pool?: Pool;
   outcomes: Outcome[];
 }
 
-const EMPTY: Head = { cursors: { epoch: '', items: 0, sites: {} }, pages: [], outcomes: [] };
-const MOST_PAGES = 100;
-
-function hasRows({ items, removedItemIds, sites }: Delta): boolean {
-  const siteRows = sites.some(
-    (site) => site.locations.length + site.removedLocationIds.length + site.levels.length + site.claims.length > 0,
-  );
-  return siteRows || items.length + removedItemIds.length > 0;
+/** How far a pull of many pages has got. The server counts a site's rows only once the catalog has come. */
+export interface Progress {
+  of: 'catalog' | 'stock';
+  done: number;
+  total: number;
 }
+
+/** Stores a new file, and gives its name. */
+type Write = (text: string, extension: string) => Promise<string>;
+
+const EMPTY: Head = { cursors: { epoch: '', items: 0, sites: {} }, pages: [], outcomes: [] };
+// Deltas are read and applied at every start, so there is a limit to their files and to their rows.
+const MOST_DELTA_PAGES = 50;
+const MOST_DELTA_ROWS = 2000;
+const ROWS_BETWEEN_PAUSES = 200;
+
+const tablePages = ({ tables = {} }: Files): string[] => Object.values(tables).map(({ page }) => page);
+const deltaPages = (files: Files): string[] => files.pages.filter((page) => !tablePages(files).includes(page));
 
 /** The server's last word, in memory and on disk. */
 export class Mirror {
   head = EMPTY;
   copy = new SiteCopy();
+  /** What the copy holds beyond its packed tables. */
+  private deltas: Delta[] = [];
 
   constructor(
     private readonly key: string,
@@ -37,20 +55,73 @@ export class Mirror {
 
   async load(): Promise<void> {
     const head = (await readJson<Head>(this.records, this.key)) ?? EMPTY;
-    const pages = await Promise.all(
-      head.pages.map((name) => readJson<Delta[]>(this.files, name).catch(() => undefined)),
-    );
+    const texts: Record<string, string> = {};
+    const readTables = Object.entries(head.tables ?? {}).map(async ([name, { page, length }]) => {
+      const text = await this.files.read(page).catch(() => null);
+      texts[name] = text ?? '';
+      return text?.length === length;
+    });
+    const [whole, pages] = await Promise.all([
+      Promise.all(readTables),
+      Promise.all(deltaPages(head).map((page) => readJson<Delta[]>(this.files, page).catch(() => undefined))),
+    ]);
     // A damaged copy is simply fetched again.
-    const sound = pages.every((page) => page !== undefined);
-    if (sound) for (const delta of pages.flat()) this.copy.apply(delta);
+    const sound = whole.every(Boolean) && pages.every((page) => page !== undefined);
     this.head = sound ? head : { ...head, cursors: EMPTY.cursors };
+    if (!sound) return;
+    [this.copy, this.deltas] = [new SiteCopy(texts), pages.flat()];
+    for (const delta of this.deltas) this.copy.apply(delta);
   }
 
   /** `show` runs in the same tick as the new copy takes effect. Returns whether anything changed. */
-  async pull(call: Call, changeIds: string[], show: (outcomes: Outcome[]) => void): Promise<boolean> {
+  async pull(
+    call: Call,
+    changeIds: string[],
+    show: (outcomes: Outcome[]) => void,
+    onProgress: (progress: Progress) => void = () => undefined,
+  ): Promise<boolean> {
+    const { head, deltas, reset } = await this.fetch(call, changeIds, onProgress);
+    const repack = reset || rowsIn(this.deltas) + rowsIn(deltas) > MOST_DELTA_ROWS;
+    const sameCursors = JSON.stringify(head.cursors) === JSON.stringify(this.head.cursors);
+    const sameWork = head.work === this.head.work && head.pool === this.head.pool;
+    if (!repack && sameCursors && sameWork && head.outcomes.length === 0) return false;
+
+    const newSite = Object.keys(head.cursors.sites).some((id) => !(id in this.head.cursors.sites));
+    const fresh = newSite || rowsIn(deltas) > 0 ? deltas : [];
+    const written: string[] = [];
+    const write: Write = async (text, extension) => {
+      const page = `copy-${this.newId()}.${extension}`;
+      written.push(page);
+      await this.files.write(page, text);
+      return page;
+    };
+    let saved: Files & { copy?: SiteCopy };
+    try {
+      saved = await (repack ? this.writeTables(write, fresh, reset) : this.writeDeltas(write, fresh));
+      await this.records.write(this.key, JSON.stringify({ ...head, pages: saved.pages, tables: saved.tables }));
+    } catch (error) {
+      // Each try would otherwise leave more files on a disk that is already full.
+      for (const page of written) await this.files.remove(page);
+      throw error;
+    }
+    const [old, { pages, tables, copy }] = [this.head.pages, saved];
+    this.head = { ...head, pages, tables };
+    [this.copy, this.deltas] = copy ? [copy, []] : [this.copy, [...this.deltas, ...fresh]];
+    if (!copy) for (const delta of fresh) this.copy.apply(delta);
+    show(head.outcomes);
+    for (const page of old) if (!pages.includes(page)) await this.files.remove(page);
+    return true;
+  }
+
+  private async fetch(
+    call: Call,
+    changeIds: string[],
+    onProgress: (progress: Progress) => void,
+  ): Promise<{ head: Head; deltas: Delta[]; reset: boolean }> {
     let head = this.head;
     let deltas: Delta[] = [];
     let reset = false;
+    let progress: Progress | undefined;
     for (let more = true; more;) {
       const sites = Object.fromEntries((head.work?.sites ?? []).map(({ id }) => [id, head.cursors.sites[id] ?? 0]));
       const body = {
@@ -59,49 +130,49 @@ export class Mirror {
         poolTag: head.pool?.tag,
         changeIds: changeIds.slice(0, MAX_ASKED_OUTCOMES),
       };
-      const {
-        cursors,
-        delta,
-        outcomes,
-        work = head.work,
-        pool = head.pool,
-        ...answer
-      } = await call(syncApi.pull, { body });
+      const answer = await call(syncApi.pull, { body });
+      const { cursors, delta, outcomes, remaining, work = head.work, pool = head.pool } = answer;
       reset ||= answer.reset;
       deltas = answer.reset ? [delta] : [...deltas, delta];
       head = { ...head, cursors, outcomes, work, pool };
-      more = answer.remaining > 0 || (work?.sites ?? []).some(({ id }) => !(id in cursors.sites));
+      more = remaining > 0 || (work?.sites ?? []).some(({ id }) => !(id in cursors.sites));
+      if (remaining > 0 || (progress && rowsIn([delta]) > 0)) {
+        const of = delta.sites.length > 0 ? 'stock' : 'catalog';
+        const done = (progress?.of === of ? progress.done : 0) + rowsIn([delta]);
+        onProgress((progress = { of, done, total: done + remaining }));
+      }
     }
-    const sameCursors = JSON.stringify(head.cursors) === JSON.stringify(this.head.cursors);
-    if (
-      !reset &&
-      sameCursors &&
-      head.work === this.head.work &&
-      head.pool === this.head.pool &&
-      head.outcomes.length === 0
-    )
-      return false;
+    return { head, deltas, reset };
+  }
 
-    const old = this.head.pages;
-    const compact = !reset && old.length >= MOST_PAGES;
-    const newSite = Object.keys(head.cursors.sites).some((id) => !(id in this.head.cursors.sites));
-    const pages = reset || compact ? [] : [...old];
-    const page = compact || newSite || deltas.some(hasRows) ? `copy-${this.newId()}.json` : undefined;
-    if (page) pages.push(page);
-    try {
-      if (page) await this.files.write(page, JSON.stringify(compact ? [this.copy.whole(), ...deltas] : deltas));
-      await this.records.write(this.key, JSON.stringify({ ...head, pages }));
-    } catch (error) {
-      // Each try would otherwise leave one more file on a disk that is already full.
-      if (page) await this.files.remove(page);
-      throw error;
+  private async writeDeltas(write: Write, fresh: Delta[]): Promise<Files> {
+    const { pages, tables } = this.head;
+    if (fresh.length === 0) return { pages, tables };
+    const [kept, deltas] =
+      deltaPages(this.head).length < MOST_DELTA_PAGES
+        ? [pages, fresh]
+        : [tablePages(this.head), [...this.deltas, ...fresh]];
+    return { pages: [...kept, await write(JSON.stringify(deltas), 'json')], tables };
+  }
+
+  /** Builds the next copy beside the one in use, and writes the tables that differ. */
+  private async writeTables(write: Write, fresh: Delta[], reset: boolean): Promise<Files & { copy: SiteCopy }> {
+    const next = new SiteCopy(reset ? {} : this.copy.texts);
+    const deltas = reset ? fresh : [...this.deltas, ...fresh];
+    // With work on the screen, scans get their turn between slices.
+    const pausing = this.head.work && rowsIn(deltas) > MOST_DELTA_ROWS;
+    for (const slices of pausing ? slicesOf(deltas, ROWS_BETWEEN_PAUSES) : [deltas]) {
+      for (const delta of slices) next.apply(delta);
+      if (pausing) await new Promise((resolve) => setTimeout(resolve));
     }
-    this.head = { ...head, pages };
-    if (reset) this.copy = new SiteCopy();
-    for (const delta of deltas) this.copy.apply(delta);
-    show(head.outcomes);
-    for (const name of old) if (!pages.includes(name)) await this.files.remove(name);
-    return true;
+    const texts: Record<string, string> = {};
+    const tables: Files['tables'] = {};
+    for (const [name, text] of next.pack()) {
+      const standing = text === next.texts[name] ? this.head.tables?.[name] : undefined;
+      tables[name] = standing ?? { page: await write(text, 'txt'), length: text.length };
+      texts[name] = text;
+    }
+    return { pages: tablePages({ pages: [], tables }), tables, copy: new SiteCopy(texts) };
   }
 
   async erase(): Promise<void> {

@@ -59,12 +59,14 @@ export class Outbox {
   }
 
   async save(): Promise<void> {
-    for (const [id, entry] of this.unsaved) {
-      await (entry
-        ? this.records.write(this.prefix + id, JSON.stringify(entry))
-        : this.records.remove(this.prefix + id));
-      if (this.unsaved.get(id) === entry) this.unsaved.delete(id);
-    }
+    const due = [...this.unsaved];
+    const written = due.flatMap(([id, entry]): [string, string][] =>
+      entry ? [[this.prefix + id, JSON.stringify(entry)]] : [],
+    );
+    const removed = due.flatMap(([id, entry]) => (entry ? [] : this.prefix + id));
+    if (written.length > 0) await this.records.writeMany(written);
+    if (removed.length > 0) await this.records.removeMany(removed);
+    for (const [id, entry] of due) if (this.unsaved.get(id) === entry) this.unsaved.delete(id);
   }
 
   /** An applied change stays until the pull that carries its effect. */

@@ -8,7 +8,7 @@ import type { Claim } from '@fieldops/domain/stock/floor';
 import { claimedQty } from '@fieldops/domain/tasks/states';
 import type { Task } from '@fieldops/domain/tasks/task';
 import type { Entry } from './outbox';
-import type { SiteCopy } from './site-copy';
+import type { Overlay, SiteCopy } from './site-copy';
 
 export interface Present {
   tasks: Task[];
@@ -16,15 +16,26 @@ export interface Present {
   factsFor(siteId: string, taskId?: string): FloorFacts | undefined;
 }
 
+export interface Replayed extends Present {
+  /** The present after some more changes, without running the earlier ones again. */
+  after(entries: readonly Entry[]): Replayed;
+}
+
+type LayOver = (siteId: string, stillClaimed: (claim: Claim) => number) => Overlay | undefined;
+
 /** What the screens show: the server's last word with the waiting changes run on top, by the server's own rules. */
-export function replay(work: Work | undefined, copy: SiteCopy, entries: readonly Entry[]): Present {
-  const tasks = new Map(work?.tasks.map((task) => [task.id, task]));
+export function replay(work: Work | undefined, copy: SiteCopy, entries: readonly Entry[]): Replayed {
+  return run(work, work?.tasks ?? [], (siteId, stillClaimed) => copy.overlay(siteId, stillClaimed), entries);
+}
+
+function run(work: Work | undefined, before: Task[], layOver: LayOver, entries: readonly Entry[]): Replayed {
+  const tasks = new Map(before.map((task) => [task.id, task]));
   const stillClaimed = (claim: Claim): number => {
     const task = tasks.get(claim.taskId);
     const line = task?.lines.find(({ id }) => id === claim.lineId);
     return task && line ? claimedQty(task, line) : claim.qty;
   };
-  const floors = new Map(work?.sites.map((site) => [site.id, { site, stock: copy.overlay(site.id, stillClaimed) }]));
+  const floors = new Map(work?.sites.map((site) => [site.id, { site, stock: layOver(site.id, stillClaimed) }]));
   const factsFor: Present['factsFor'] = (siteId, taskId) => {
     const { site, stock } = floors.get(siteId) ?? {};
     return work && site && stock
@@ -40,5 +51,6 @@ export function replay(work: Work | undefined, copy: SiteCopy, entries: readonly
     floors.get(siteId)?.stock?.add(plan.transfers);
     if (plan.task) tasks.set(plan.task.id, plan.task);
   }
-  return { tasks: [...tasks.values()], factsFor };
+  const branch: LayOver = (siteId, claimed) => floors.get(siteId)?.stock?.branch(claimed);
+  return { tasks: [...tasks.values()], factsFor, after: (more) => run(work, [...tasks.values()], branch, more) };
 }

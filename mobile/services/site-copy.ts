@@ -1,96 +1,182 @@
 import type { Delta } from '@fieldops/domain/api/sync';
-import { catalogIndex, type Directory, itemDirectory, locationDirectory } from '@fieldops/domain/barcode/catalog-index';
-import type { Location } from '@fieldops/domain/catalog';
+import { barcodeKey, nameKey } from '@fieldops/domain/barcode/keys';
+import type { Item, Location } from '@fieldops/domain/catalog';
 import { byPath, type Claim, type Floor } from '@fieldops/domain/stock/floor';
 import { levelChanges, totalUnits, type Transfer } from '@fieldops/domain/stock/transfers';
+import { PackedTable, type Reviver } from './packed-table';
 
-type Levels = Map<string, Map<string, number>>;
+/** Quantities by item. */
+type Levels = Map<string, number>;
+type OpenTable = <Value>(name: string, revive?: Reviver<Value>) => PackedTable<Value>;
 
-interface SiteRecords {
-  bins: Directory<Location>;
-  levels: Levels;
-  claims: Map<string, Claim>;
+/** Items or bins by id, by barcode and by the name that people type. */
+class Labelled<Row extends { id: string; barcode: string }> {
+  readonly rows: PackedTable<Row>;
+  private readonly idsByBarcode: PackedTable<string>;
+  private readonly idsByName: PackedTable<string>;
+
+  constructor(
+    open: OpenTable,
+    name: string,
+    private readonly nameOf: (row: Row) => string,
+  ) {
+    [this.rows, this.idsByBarcode, this.idsByName] = [open(name), open(`${name}/barcodes`), open(`${name}/names`)];
+  }
+
+  put(row: Row): void {
+    this.rows.set(row.id, row);
+    this.idsByBarcode.set(barcodeKey(row.barcode), row.id);
+    this.idsByName.set(nameKey(this.nameOf(row)), row.id);
+  }
+
+  // A key stays behind when its row is relabelled or removed, so the row has the last word.
+  byBarcode(key: string): Row | undefined {
+    const row = this.rows.get(this.idsByBarcode.get(key) ?? '');
+    return row && barcodeKey(row.barcode) === key ? row : undefined;
+  }
+
+  byName(key: string): Row | undefined {
+    const row = this.rows.get(this.idsByName.get(key) ?? '');
+    return row && nameKey(this.nameOf(row)) === key ? row : undefined;
+  }
+}
+
+interface SiteTables {
+  bins: Labelled<Location>;
+  /** By bin. */
+  levels: PackedTable<Levels>;
+  /** The bins that hold each item. */
+  holders: PackedTable<Set<string>>;
+  /** By line. */
+  claims: PackedTable<Claim>;
+  /** The lines that claim each item. */
+  claimants: PackedTable<Set<string>>;
   path?: Location[];
+}
+
+function listUnder(table: PackedTable<Set<string>>, key: string, id: string, listed: boolean): void {
+  const ids = table.get(key) ?? new Set();
+  if (ids.has(id) === listed) return;
+  if (listed) ids.add(id);
+  else ids.delete(id);
+  table.set(key, ids);
 }
 
 /** A site as the server last told it, which waiting changes can be laid on without touching it. */
 export interface Overlay extends Floor {
   add(transfers: readonly Transfer[]): void;
+  /** Starts as this one stands, and leaves it so. */
+  branch(stillClaimed: (claim: Claim) => number): Overlay;
 }
 
 /** The phone's own copy of the catalog and of its sites' stock, so that no scan waits for the network. */
 export class SiteCopy {
-  private readonly items = itemDirectory();
-  private readonly sites = new Map<string, SiteRecords>();
+  private readonly tables = new Map<string, PackedTable<unknown>>();
+  private readonly sites = new Map<string, SiteTables>();
+  private readonly items: Labelled<Item>;
+
+  /** Takes the texts of the tables, by name. */
+  constructor(readonly texts: Readonly<Record<string, string>> = {}) {
+    this.items = new Labelled(this.open, 'items', (item) => item.sku);
+    for (const name of Object.keys(texts)) if (name.endsWith('/bins')) this.site(name.slice(0, -'/bins'.length));
+  }
+
+  private readonly open: OpenTable = (name, revive) => {
+    const table = new PackedTable(this.texts[name], revive);
+    this.tables.set(name, table);
+    return table;
+  };
+
+  private site(siteId: string): SiteTables {
+    const open: OpenTable = (name, revive) => this.open(`${siteId}/${name}`, revive);
+    const site: SiteTables = this.sites.get(siteId) ?? {
+      bins: new Labelled(open, 'bins', (bin) => bin.code),
+      levels: open('levels', (stored) => new Map(stored)),
+      holders: open('holders', (stored) => new Set(stored)),
+      claims: open('claims'),
+      claimants: open('claimants', (stored) => new Set(stored)),
+    };
+    this.sites.set(siteId, site);
+    return site;
+  }
 
   apply(delta: Delta): void {
-    for (const id of delta.removedItemIds) this.items.remove(id);
+    for (const id of delta.removedItemIds) this.items.rows.set(id, undefined);
     for (const item of delta.items) this.items.put(item);
     for (const { siteId, locations, removedLocationIds, levels, claims } of delta.sites) {
-      const site: SiteRecords = this.sites.get(siteId) ?? {
-        bins: locationDirectory(),
-        levels: new Map(),
-        claims: new Map(),
-      };
-      this.sites.set(siteId, site);
-      for (const id of removedLocationIds) site.bins.remove(id);
+      const site = this.site(siteId);
+      for (const id of removedLocationIds) site.bins.rows.set(id, undefined);
       for (const bin of locations) site.bins.put(bin);
       if (locations.length + removedLocationIds.length > 0) site.path = undefined;
-      for (const [binId, itemId, qty] of levels)
-        site.levels.set(binId, (site.levels.get(binId) ?? new Map()).set(itemId, qty));
+      for (const [binId, itemId, qty] of levels) {
+        const held = site.levels.get(binId) ?? new Map();
+        if (held.has(itemId) !== qty > 0) listUnder(site.holders, itemId, binId, qty > 0);
+        if (qty > 0) held.set(itemId, qty);
+        else held.delete(itemId);
+        site.levels.set(binId, held);
+      }
       for (const claim of claims) {
-        if (claim.qty > 0) site.claims.set(claim.lineId, claim);
-        else site.claims.delete(claim.lineId);
+        const old = site.claims.get(claim.lineId);
+        if (old && old.itemId !== claim.itemId) listUnder(site.claimants, old.itemId, claim.lineId, false);
+        site.claims.set(claim.lineId, claim.qty > 0 ? claim : undefined);
+        listUnder(site.claimants, claim.itemId, claim.lineId, claim.qty > 0);
       }
     }
   }
 
-  /** The one delta that would build this copy from nothing. */
-  whole(): Delta {
-    const sites = [...this.sites].map(([siteId, { bins, levels, claims }]) => ({
-      siteId,
-      locations: [...bins.byId.values()],
-      removedLocationIds: [],
-      levels: [...levels].flatMap(([binId, held]) =>
-        [...held].filter(([, qty]) => qty > 0).map(([itemId, qty]): [string, string, number] => [binId, itemId, qty]),
-      ),
-      claims: [...claims.values()],
-    }));
-    return { items: [...this.items.byId.values()], removedItemIds: [], sites };
+  /** The name and text of each table, made one at a time. */
+  *pack(): Generator<[string, string]> {
+    for (const [name, table] of this.tables) yield [name, table.pack()];
   }
 
   /** `stillClaimed` gives a claim's quantity after the waiting changes. */
   overlay(siteId: string, stillClaimed: (claim: Claim) => number): Overlay | undefined {
-    const site = this.sites.get(siteId);
-    if (!site) return undefined;
-    const changed: Levels = new Map();
-    const heldIn = (binId: string): Map<string, number> | undefined => changed.get(binId) ?? site.levels.get(binId);
+    return this.sites.has(siteId) ? this.layOver(siteId, stillClaimed, new Map()) : undefined;
+  }
+
+  /** `changed` holds, by bin, only the levels that waiting changes have touched. */
+  private layOver(siteId: string, stillClaimed: (claim: Claim) => number, changed: Map<string, Levels>): Overlay {
+    const [{ items }, site] = [this, this.site(siteId)];
     const floor: Overlay = {
       siteId,
-      index: catalogIndex(this.items, site.bins),
-      item: (id) => this.items.byId.get(id),
-      location: (id) => site.bins.byId.get(id),
-      locations: () => (site.path ??= [...site.bins.byId.values()].sort(byPath)),
-      onHand: (binId, itemId) => heldIn(binId)?.get(itemId) ?? 0,
+      index: {
+        itemByBarcode: (key) => items.byBarcode(key),
+        itemBySku: (key) => items.byName(key),
+        locationByBarcode: (key) => site.bins.byBarcode(key),
+        locationByCode: (key) => site.bins.byName(key),
+      },
+      item: (id) => items.rows.get(id),
+      location: (id) => site.bins.rows.get(id),
+      locations: () => (site.path ??= site.bins.rows.values().sort(byPath)),
+      onHand: (binId, itemId) => changed.get(binId)?.get(itemId) ?? site.levels.get(binId)?.get(itemId) ?? 0,
       contents: (binId) =>
-        [...(heldIn(binId) ?? [])].filter(([, qty]) => qty > 0).map(([itemId, qty]) => ({ itemId, qty })),
+        [...new Map([...(site.levels.get(binId) ?? []), ...(changed.get(binId) ?? [])])]
+          .filter(([, qty]) => qty > 0)
+          .map(([itemId, qty]) => ({ itemId, qty })),
       unitsIn: (binId) => totalUnits(floor.contents(binId)),
-      whereabouts: (itemId) =>
-        floor
-          .locations()
-          .filter(({ id }) => floor.onHand(id, itemId) > 0)
-          .map((location) => ({ location, qty: floor.onHand(location.id, itemId) })),
+      whereabouts(itemId) {
+        const binIds = new Set(site.holders.get(itemId));
+        changed.forEach((levels, binId) => levels.has(itemId) && binIds.add(binId));
+        return [...binIds]
+          .flatMap((binId) => floor.location(binId) ?? [])
+          .sort(byPath)
+          .map((location) => ({ location, qty: floor.onHand(location.id, itemId) }))
+          .filter(({ qty }) => qty > 0);
+      },
       claimsOn: (binId, itemId) =>
-        [...site.claims.values()]
-          .filter((claim) => claim.locationId === binId && claim.itemId === itemId)
+        [...(site.claimants.get(itemId) ?? [])]
+          .flatMap((lineId) => site.claims.get(lineId) ?? [])
+          .filter((claim) => claim.locationId === binId)
           .map((claim) => ({ ...claim, qty: stillClaimed(claim) }))
           .filter(({ qty }) => qty > 0),
       add(transfers) {
         for (const { locationId, itemId, delta } of levelChanges(transfers)) {
-          const held = changed.get(locationId) ?? new Map(site.levels.get(locationId));
-          changed.set(locationId, held.set(itemId, (held.get(itemId) ?? 0) + delta));
+          // A new map, since another branch may share the old one.
+          const levels = new Map(changed.get(locationId));
+          changed.set(locationId, levels.set(itemId, floor.onHand(locationId, itemId) + delta));
         }
       },
+      branch: (claimed) => this.layOver(siteId, claimed, new Map(changed)),
     };
     return floor;
   }

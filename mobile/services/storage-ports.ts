@@ -4,8 +4,12 @@ export interface Shelf {
   remove(key: string): Promise<void>;
 }
 
+/** The calls for many keys take at least one. They save trips to the disk, and may fail part of the way. */
 export interface ListedShelf extends Shelf {
   keys(): Promise<readonly string[]>;
+  readMany(keys: string[]): Promise<(string | null)[]>;
+  writeMany(texts: [key: string, text: string][]): Promise<void>;
+  removeMany(keys: string[]): Promise<void>;
 }
 
 /** JPEG bytes by the photo's id. */
@@ -28,5 +32,6 @@ export async function readJson<Value>(shelf: Shelf, key: string): Promise<Value 
 
 export async function readAll<Value>(shelf: ListedShelf, prefix: string): Promise<Value[]> {
   const keys = (await shelf.keys()).filter((key) => key.startsWith(prefix));
-  return (await Promise.all(keys.map((key) => readJson<Value>(shelf, key)))).filter((value) => value !== undefined);
+  const texts = keys.length > 0 ? await shelf.readMany(keys) : [];
+  return texts.filter((text) => text !== null).map((text) => JSON.parse(text));
 }

@@ -9,6 +9,9 @@ export const records: ListedShelf = {
   write: (key, text) => AsyncStorage.setItem(key, text),
   remove: (key) => AsyncStorage.removeItem(key),
   keys: () => AsyncStorage.getAllKeys(),
+  readMany: async (keys) => (await AsyncStorage.multiGet(keys)).map(([, text]) => text),
+  writeMany: (texts) => AsyncStorage.multiSet(texts),
+  removeMany: (keys) => AsyncStorage.multiRemove(keys),
 };
 
 const fileOf = (name: string): File => new File(Paths.document, name);

@@ -1,4 +1,4 @@
-import { del, get, keys, set } from 'idb-keyval';
+import { del, delMany, get, getMany, keys, set, setMany } from 'idb-keyval';
 import type { ListedShelf, PhotoShelf, ScratchFiles, Shelf } from './storage-ports';
 
 // IndexedDB says when a write has committed; localStorage keeps it in memory for seconds.
@@ -7,6 +7,9 @@ export const records: ListedShelf = {
   write: (key, text) => set(key, text),
   remove: (key) => del(key),
   keys: () => keys<string>(),
+  readMany: async (wanted) => (await getMany<string | undefined>(wanted)).map((text) => text ?? null),
+  writeMany: (texts) => setMany(texts),
+  removeMany: (unwanted) => delMany(unwanted),
 };
 export const files: Shelf = records;
 export const secrets: Shelf = records;

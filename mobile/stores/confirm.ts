@@ -33,8 +33,14 @@ async function placed(intent: Intent, siteId: string): Promise<Intent | undefine
 }
 
 /** The one way that a worker's change is queued. False means that they backed out, and nothing was queued. */
-export async function confirm(intent: Intent, siteId: string, id?: string, undoes?: Entry['undoes']): Promise<boolean> {
+export async function confirm(
+  intent: Intent,
+  siteId: string,
+  id?: string,
+  undoes?: Entry['undoes'],
+  onSaved?: () => void,
+): Promise<boolean> {
   const change = await placed(intent, siteId);
-  if (change) await currentPhone().submit(change, siteId, id, undoes);
+  if (change) await currentPhone().submit(change, siteId, id, undoes, onSaved);
   return change !== undefined;
 }

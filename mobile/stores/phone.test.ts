@@ -13,17 +13,8 @@ import { Client, describeApi } from '../../server/testing/server';
 import { DELIVERY, JPEG, push, stamp, times, Warehouse } from '../../server/testing/warehouse';
 import { type Call, CallError } from '../services/api';
 import type { ListedShelf } from '../services/storage-ports';
+import { memoryShelf } from '../testing/shelves';
 import { Phone, type PhoneState } from './phone';
-
-function memoryShelf(): ListedShelf {
-  const texts = new Map<string, string>();
-  return {
-    read: async (key) => texts.get(key) ?? null,
-    write: async (key, text) => void texts.set(key, text),
-    remove: async (key) => void texts.delete(key),
-    keys: async () => [...texts.keys()],
-  };
-}
 
 type Sent = { params?: { id: string }; query?: Record<string, string>; body?: object; bytes?: ArrayBuffer };
 

@@ -12,10 +12,10 @@ import { describeChange } from '@fieldops/domain/changes/describe';
 import { isCodeRefusal } from '@fieldops/domain/flows/delivery-flow';
 import { FAILURES_BEFORE_PARKING, POLL_INTERVAL_MS } from '@fieldops/domain/limits';
 import { type Call, CallError } from '../services/api';
-import { Mirror } from '../services/mirror';
+import { Mirror, type Progress } from '../services/mirror';
 import { type Entry, Outbox } from '../services/outbox';
 import { type KeptPhoto, PhotoAlbum } from '../services/photo-album';
-import { type Present, replay } from '../services/replay';
+import { type Present, replay, type Replayed } from '../services/replay';
 import type { ListedShelf, PhotoShelf, Shelf } from '../services/storage-ports';
 
 export interface PhoneState {
@@ -27,6 +27,8 @@ export interface PhoneState {
   photos?: Record<string, KeptPhoto | undefined>;
   /** Why the last exchange with the server failed, if it did. */
   trouble?: 'offline' | 'server' | 'storage';
+  /** Only during a pull of many pages, such as the first. */
+  progress?: Progress;
 }
 
 export interface PhonePorts {
@@ -52,8 +54,9 @@ export class Phone {
   private readonly album: PhotoAlbum;
   private readonly uploadedIds = new Set<string>();
   /** Every pull that changes the copy makes a new head, and every change to the queue a new list. */
-  private replayed: { head: Mirror['head']; entries: Entry[]; present: Present } | undefined;
+  private replayed: { head: Mirror['head']; entries: Entry[]; present: Replayed } | undefined;
   private trouble: PhoneState['trouble'];
+  private progress: Progress | undefined;
   private running: Promise<void> | undefined;
   private again = false;
   private stopped = false;
@@ -76,15 +79,25 @@ export class Phone {
 
   private present(): Present {
     const [{ head, copy }, { entries }] = [this.mirror, this.outbox];
-    if (this.replayed?.head !== head || this.replayed.entries !== entries)
-      this.replayed = { head, entries, present: replay(head.work, copy, entries) };
-    return this.replayed.present;
+    const last = this.replayed?.head === head ? this.replayed : undefined;
+    if (last?.entries === entries) return last.present;
+    const present = last?.entries.every((entry, index) => entry === entries[index])
+      ? last.present.after(entries.slice(last.entries.length))
+      : replay(head.work, copy, entries);
+    this.replayed = { head, entries, present };
+    return present;
   }
 
   private show(): void {
     const { work, pool } = this.mirror.head;
-    const [entries, photos] = [this.outbox.entries, this.album.byTask()];
-    if (!this.stopped) this.ports.show({ work, pool, present: this.present(), entries, photos, trouble: this.trouble });
+    const [entries, photos, { trouble, progress }] = [this.outbox.entries, this.album.byTask(), this];
+    if (!this.stopped) this.ports.show({ work, pool, present: this.present(), entries, photos, trouble, progress });
+  }
+
+  private showProgress(progress: Progress | undefined): void {
+    if (progress === this.progress) return;
+    this.progress = progress;
+    this.show();
   }
 
   private settle(outcomes: readonly Outcome[], source: 'push' | 'pull'): void {
@@ -112,12 +125,13 @@ export class Phone {
     return id;
   }
 
-  /** Resolves once the change is on disk. */
+  /** Resolves once the change is on disk. `onSaved` runs in the tick that shows it, so a screen draws both as one. */
   async submit(
     intent: Intent,
     siteId: string,
     id: string = this.ports.newId(),
     undoes?: Entry['undoes'],
+    onSaved?: () => void,
   ): Promise<void> {
     const change: Change = changeSchema.parse({ ...intent, id, at: new Date().toISOString() });
     const facts = this.present().factsFor(siteId, taskIdOf(change));
@@ -129,7 +143,9 @@ export class Phone {
     });
     this.album.mark(photoIdOf(change), { codeRefusal: undefined });
     this.show();
-    void this.sync();
+    onSaved?.();
+    // With no signal a try is already due, and packing a long queue now would hold up the verdict.
+    if (this.trouble !== 'offline' || this.running) void this.sync();
   }
 
   retryParked(): void {
@@ -226,10 +242,13 @@ export class Phone {
     // The pull replaces the outcomes on disk, so the last ones must first have reached their entries.
     await this.save();
     const asked = this.outbox.entries.filter(({ state }) => state !== 'refused').map(({ change }) => change.id);
-    const changed = await this.mirror.pull(this.ports.call, asked, (outcomes) => {
+    const showPulled = (outcomes: Outcome[]): void => {
       this.settle(outcomes, 'pull');
       this.show();
-    });
+    };
+    const changed = await this.mirror
+      .pull(this.ports.call, asked, showPulled, (progress) => this.showProgress(progress))
+      .finally(() => this.showProgress(undefined));
     // A server that was restored from an older backup no longer knows what it acknowledged, so that goes again.
     if (this.outbox.entries.some(({ state }) => state === 'sent')) {
       this.outbox.revise((entry) => (entry.state === 'sent' ? { ...entry, state: 'waiting' } : entry));

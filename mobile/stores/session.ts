@@ -9,6 +9,7 @@ import { create } from 'zustand';
 import { CallError, type CallInput, connectTo, type Reply } from '@/services/api';
 import { watchServer } from '@/services/live';
 import { LocalPushService } from '@/services/push';
+import { watchForSignal } from '@/services/signal';
 import { files, photos, records, secrets } from '@/services/storage';
 import { readJson } from '@/services/storage-ports';
 import { loadDrafts } from './drafts';
@@ -70,6 +71,10 @@ export function refreshAll(): void {
   void queryClient.invalidateQueries();
 }
 
+function awaitsSignal({ trouble, entries }: PhoneState): boolean {
+  return trouble === 'offline' && entries.some(({ state }) => state === 'waiting');
+}
+
 async function resume(credentials: Credentials): Promise<void> {
   const { serverUrl, token, userId } = credentials;
   const push = new LocalPushService();
@@ -92,6 +97,7 @@ async function resume(credentials: Credentials): Promise<void> {
   const stops = [
     () => foreground?.remove(),
     watchServer(serverUrl, token, refreshAll),
+    watchForSignal(connectTo(serverUrl), () => awaitsSignal(usePhone.getState()), refreshAll),
     followPlace(),
     followNotices(push, (pushToken) => ask(peopleApi.updateMe, { body: { pushToken } })),
   ];

@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AsleepWhenHidden } from '@/components/asleep-when-hidden';
 import { Button } from '@/components/button';
 import { Icon } from '@/components/icon';
 import { Screen } from '@/components/screen';
@@ -66,6 +67,7 @@ function Tabs(): ReactElement {
   const labelsFit = width >= shownTabs.length * LABELLED_TAB_WIDTH;
   return (
     <Tab.Navigator
+      screenLayout={({ children }) => <AsleepWhenHidden>{children}</AsleepWhenHidden>}
       screenOptions={{
         headerShown: false,
         tabBarShowLabel: labelsFit,
@@ -95,7 +97,7 @@ export function MainNavigator(): ReactElement {
   const role = usePhone((state) => state.work?.me.role);
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="Tabs" navigationKey={role ?? 'loading'} component={Tabs} />
+      <Stack.Screen name="Tabs" navigationKey={role ?? 'loading'} component={Tabs} options={{ freezeOnBlur: true }} />
       <Stack.Screen name="Work" component={WorkScreen} />
       <Stack.Screen name="Lookup" component={LookupScreen} />
       <Stack.Screen name="Count" component={CountScreen} />

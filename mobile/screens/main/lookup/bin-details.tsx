@@ -6,7 +6,7 @@ import { PAGE_SIZE } from '@fieldops/domain/limits';
 import type { Floor } from '@fieldops/domain/stock/floor';
 import { roomIn } from '@fieldops/domain/stock/transfers';
 import { plural } from '@fieldops/domain/words';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement, useDeferredValue } from 'react';
 import { Across, Card, Pill, Row } from '@/components/card';
 import { MovementRow } from '@/components/movement-row';
 import { UndoButton } from '@/components/undo-button';
@@ -14,15 +14,13 @@ import { Words } from '@/components/words';
 import { useServerQuery } from '@/hooks/use-server';
 import { usePhone } from '@/stores/session';
 
-export function BinContents({
-  bin,
-  floor,
-  onItem,
-}: {
+interface BinProps {
   bin: Location;
   floor: Floor;
   onItem(itemId: string): void;
-}): ReactElement {
+}
+
+function BinContents({ bin, floor, onItem }: BinProps): ReactElement {
   const contents = floor.contents(bin.id);
   return (
     <>
@@ -56,9 +54,9 @@ export function BinContents({
 
 const HISTORY_SHOWN = 15;
 
-export function BinHistory({ binId }: { binId: string }): ReactElement {
+function BinHistory({ binId }: { binId: string }): ReactElement {
   const history = useServerQuery(stockApi.movements, { query: { locationId: binId } });
-  const waiting = usePhone((state) => state.entries).filter(
+  const waiting = useDeferredValue(usePhone((state) => state.entries)).filter(
     ({ change, state }) => state === 'waiting' && binIdsOf(change).includes(binId),
   );
   return (
@@ -84,4 +82,18 @@ export function BinHistory({ binId }: { binId: string }): ReactElement {
       </Card>
     </>
   );
+}
+
+const Lists = memo(function Lists(props: BinProps): ReactElement {
+  return (
+    <>
+      <BinContents {...props} />
+      <BinHistory binId={props.bin.id} />
+    </>
+  );
+});
+
+/** The lists are long, so they are drawn a moment after the verdict of the scan that changed them. */
+export function BinDetails({ bin, floor, onItem }: BinProps): ReactElement {
+  return <Lists bin={useDeferredValue(bin)} floor={useDeferredValue(floor)} onItem={onItem} />;
 }

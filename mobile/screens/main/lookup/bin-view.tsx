@@ -20,11 +20,18 @@ import { Sheet } from '@/components/sheet';
 import { Words } from '@/components/words';
 import { useScanInput } from '@/hooks/use-scan-input';
 import { FREE_MOVE } from '@/stores/drafts';
-import { advanceFreeMove, inTurn, useLastStep } from '@/stores/flows';
+import { advanceFreeMove, inTurn, standingFreeMove, useLastStep } from '@/stores/flows';
 import { useOverrideQuestion } from '@/stores/override';
 import { PostedCard } from '../move/line-cards';
-import { BinContents, BinHistory } from './bin-details';
+import { BinDetails } from './bin-details';
 import { CarriedCard } from './carried-card';
+
+function take(itemId: string): void {
+  inTurn(FREE_MOVE, () => {
+    const qty = standingFreeMove()?.draft.carried.find((load) => load.itemId === itemId)?.qty ?? 1;
+    return advanceFreeMove({ type: 'quantity', itemId, qty });
+  });
+}
 
 /** A bin's stock and history, and the move without a task that starts from it. */
 export function BinView({
@@ -62,8 +69,6 @@ export function BinView({
     onCode: (code, typed) => send(scanOf(code, typed)),
     onCannotScan: () => send({ type: 'cannot-scan' }),
   });
-  const take = (itemId: string): void =>
-    send({ type: 'quantity', itemId, qty: draft.carried.find((load) => load.itemId === itemId)?.qty ?? 1 });
   const footer = (
     <>
       <NextStep prompt={promptForFreeMove(draft, floor)} verdict={verdict} />
@@ -97,8 +102,7 @@ export function BinView({
           onKeypad={() => setKeypad(true)}
         />
       )}
-      <BinContents bin={bin} floor={floor} onItem={take} />
-      <BinHistory binId={bin.id} />
+      <BinDetails bin={bin} floor={floor} onItem={take} />
       <PrintLabelsButton label="Print label" siteId={site.id} locationId={bin.id} />
       {keypad && active && (
         <KeypadSheet

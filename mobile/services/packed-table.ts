@@ -1,0 +1,94 @@
+export type Reviver<Value> = (stored: never) => Value;
+
+/**
+ * A map kept as sorted lines of text, `key<tab>value`, both in JSON. A row is found by bisection and parsed when it is
+ * first asked for, so a table of any size is ready as soon as its text is read. The format is stored on phones.
+ */
+export class PackedTable<Value> {
+  private readonly parsed = new Map<string, Value>();
+  /** Undefined stands for a removed row. */
+  private readonly changed = new Map<string, Value | undefined>();
+
+  /** A Map or a Set is stored as a list, and `revive` makes it again. */
+  constructor(
+    private readonly text: string = '',
+    private readonly revive: Reviver<Value> = (stored) => stored,
+  ) {}
+
+  get(key: string): Value | undefined {
+    if (this.changed.has(key)) return this.changed.get(key);
+    if (this.text === '') return undefined;
+    if (this.parsed.has(key)) return this.parsed.get(key);
+    const label = labelOf(key);
+    const start = this.seek(label);
+    if (!this.text.startsWith(label, start)) return undefined;
+    return this.parse(key, this.text.slice(start + label.length, this.endOfLine(start)));
+  }
+
+  set(key: string, value: Value | undefined): void {
+    this.changed.set(key, value);
+  }
+
+  values(): Value[] {
+    const stored = this.text.split('\n').flatMap((line) => {
+      const tab = line.indexOf('\t');
+      if (tab < 0) return [];
+      const key: string = JSON.parse(line.slice(0, tab));
+      return this.changed.has(key) ? [] : [this.parsed.get(key) ?? this.parse(key, line.slice(tab + 1))];
+    });
+    return [...stored, ...this.changed.values()].filter((value) => value !== undefined);
+  }
+
+  /** The text with every change in it. */
+  pack(): string {
+    if (this.changed.size === 0) return this.text;
+    const lines = Array.from(
+      this.changed,
+      ([key, value]) =>
+        labelOf(key) +
+        (value === undefined
+          ? ''
+          : `${JSON.stringify(value instanceof Map || value instanceof Set ? [...value] : value)}\n`),
+    );
+    const parts: string[] = [];
+    let copied = 0;
+    for (const line of lines.sort()) {
+      if (copied < this.text.length) {
+        const label = line.slice(0, line.indexOf('\t') + 1);
+        const start = this.seek(label);
+        parts.push(this.text.slice(copied, start));
+        copied = this.text.startsWith(label, start) ? this.endOfLine(start) : start;
+      }
+      if (line.endsWith('\n')) parts.push(line);
+    }
+    parts.push(this.text.slice(copied));
+    return parts.join('');
+  }
+
+  private parse(key: string, json: string): Value {
+    const value = this.revive(JSON.parse(json) as never);
+    this.parsed.set(key, value);
+    return value;
+  }
+
+  private endOfLine(at: number): number {
+    return this.text.indexOf('\n', at) + 1;
+  }
+
+  /** Where the line with this label starts, or would. */
+  private seek(label: string): number {
+    let low = 0;
+    let high = this.text.length;
+    while (low < high) {
+      const start = this.text.lastIndexOf('\n', ((low + high) >>> 1) - 1) + 1;
+      if (this.text.slice(start, start + label.length) < label) low = this.endOfLine(start);
+      else high = start;
+    }
+    return low;
+  }
+}
+
+/** JSON leaves no tab or line break in a key, and no key that is the start of another. */
+function labelOf(key: string): string {
+  return `${JSON.stringify(key)}\t`;
+}
