@@ -81,15 +81,21 @@ export async function commitStep(
 ): Promise<void> {
   const siteId = facts.site.id;
   const changeId = useDrafts.getState()[key]?.changeId ?? randomUUID();
-  if (intent) {
-    if (!(await confirm(intent, siteId, changeId))) return announce(key, NOT_CONFIRMED);
-    const [transfers, lineId] = [transfersOf(intent), intent.kind === 'line' ? intent.lineId : null];
-    const move = { changeId, siteId, transfers, lineId, taskId: taskIdOf(intent), actorId: facts.actor.id };
-    if (transfers.length > 0) keepRecentMove({ ...move, at: Date.now(), undone: false });
-  }
   const spent = intent && ('counts' in draft || ('qty' in draft && draft.qty === 0));
-  const kept = keepDraft(key, spent ? undefined : { key, siteId, draft, changeId: intent ? randomUUID() : changeId });
-  announce(key, verdict, intent && verdict && { changeId, intent, title: verdict.title, counted });
+  let kept: Promise<void> | undefined;
+  const showStep = (): void => {
+    const transfers = intent ? transfersOf(intent) : [];
+    if (intent && transfers.length > 0) {
+      const [taskId, lineId] = [taskIdOf(intent), intent.kind === 'line' ? intent.lineId : null];
+      const move = { changeId, siteId, transfers, lineId, taskId, actorId: facts.actor.id };
+      keepRecentMove({ ...move, at: Date.now(), undone: false });
+    }
+    kept = keepDraft(key, spent ? undefined : { key, siteId, draft, changeId: intent ? randomUUID() : changeId });
+    announce(key, verdict, intent && verdict && { changeId, intent, title: verdict.title, counted });
+  };
+  // A finished line beside its old draft would read as goods to put back, and close the camera for an instant.
+  if (!intent) showStep();
+  else if (!(await confirm(intent, siteId, changeId, undefined, showStep))) announce(key, NOT_CONFIRMED);
   await kept;
 }
 

@@ -16,7 +16,7 @@ import type { RouteProps } from '@/constants/routes';
 import { useColors } from '@/hooks/use-colors';
 import { useScanInput } from '@/hooks/use-scan-input';
 import { completeTask } from '@/stores/flows';
-import { usePhone } from '@/stores/session';
+import { isDemo, usePhone } from '@/stores/session';
 import { LockedCard, OpenLine, PostedCard } from './line-cards';
 import { SampleLabels } from './sample-labels';
 import { type LineFlow, useLineFlow } from './use-line-flow';
@@ -127,7 +127,7 @@ export function WorkScreen({ route, navigation }: RouteProps<'Work'>): ReactElem
           onKeypad={() => setSheet('quantity')}
         />
       )}
-      <SampleLabels line={line} draft={draft} floor={stock} onCode={scan} />
+      {isDemo() && <SampleLabels line={line} draft={draft} floor={stock} onCode={scan} />}
       {sheet === 'quantity' && (
         <KeypadSheet
           title="Quantity"
