@@ -61,7 +61,7 @@ export async function listLevels(
     .innerJoin('stockLevels', 'stockLevels.locationId', 'locations.id')
     .innerJoin('items', 'items.id', 'stockLevels.itemId')
     .select(['locationId', 'code as locationCode', 'itemId', 'sku', 'name as itemName', 'qty', 'updatedAt'])
-    .where(locationId || itemIds ? unindexed('locations.siteId') : 'locations.siteId', 'in', siteIds)
+    .where(locationId || itemIds ? unindexed('stockLevels.siteId') : 'locations.siteId', 'in', siteIds)
     .where('qty', '>', 0)
     .orderBy('pathOrder')
     .orderBy('codeKey')
