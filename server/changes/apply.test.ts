@@ -67,6 +67,15 @@ describeApi('changes', (server) => {
     expect(await w.levels()).toEqual([9, 1, 0]);
   });
 
+  test('an id sent again in the other letter case does not apply again', async () => {
+    const w = await Warehouse.open(server);
+    const [lower, upper] = [w.move(1), w.move(2)];
+    const shouted = (move) => ({ ...move, id: move.id.toUpperCase() });
+    expect(await fates(w.worker, lower, shouted(upper), shouted(lower))).toEqual(['applied', 'applied', 'id_reused']);
+    expect(await fates(w.worker, upper)).toEqual(['id_reused']);
+    expect(await w.levels()).toEqual([7, 3, 0]);
+  });
+
   test('one id used at two sites at once applies at one', async () => {
     const [w, far] = [await Warehouse.open(server), await Warehouse.open(server)];
     const move = w.move(1);

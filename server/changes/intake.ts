@@ -7,7 +7,7 @@ import type { Tx } from '../db/transaction';
 import { applyChange } from './apply';
 import { type Envelope, openEnvelope } from './envelope';
 import { readAhead } from './gather-facts';
-import { outcomesById } from './outcomes';
+import { outcomesById, spellingsOf } from './outcomes';
 import { siteFinder } from './site-finder';
 
 /** Neighbouring changes of one request, at one site. */
@@ -23,7 +23,7 @@ async function applyRuns(tx: Tx, siteId: string | undefined, runs: Run[]): Promi
     await tx.holdSite(siteId);
     await tx.load(
       outcomesById,
-      identified.map(({ id }) => id),
+      identified.flatMap(({ id }) => spellingsOf(id)),
     );
     const changes = runs.flatMap(({ user: actor, envelopes }) =>
       envelopes.flatMap(({ content: change }) => (change instanceof Refusal ? [] : { actor, change })),

@@ -22,13 +22,20 @@ const selectOutcomes = readerById((db, ids) =>
 export const outcomesById: Lookup<OutcomeRow> = async (db, ids) =>
   (await selectOutcomes(db, ids)).map((row) => [row.id, row]);
 
+/** A UUID is the same in either case, but is stored and answered as it was sent. */
+export function spellingsOf(id: string): string[] {
+  return [...new Set([id, id.toLowerCase(), id.toUpperCase()])];
+}
+
 /** A repeated id gets its first outcome, a refusal too. This is what makes sending again safe. */
 export async function earlierOutcome(
   tx: Tx,
   userId: string,
   { id, fingerprint }: Envelope,
 ): Promise<Outcome | undefined> {
-  const first = (await tx.load(outcomesById, [id])).get(id);
+  const spellings = spellingsOf(id);
+  const outcomes = await tx.load(outcomesById, spellings);
+  const first = spellings.map((spelling) => outcomes.get(spelling)).find((row) => row !== undefined);
   if (!first) return undefined;
   return first.userId === userId && first.fingerprint === fingerprint
     ? toOutcome(first)
