@@ -6,7 +6,7 @@ import { PAGE_SIZE } from '@fieldops/domain/limits';
 import type { Floor } from '@fieldops/domain/stock/floor';
 import { roomIn } from '@fieldops/domain/stock/transfers';
 import { plural } from '@fieldops/domain/words';
-import { memo, type ReactElement, useDeferredValue } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Across, Card, Pill, Row } from '@/components/card';
 import { MovementRow } from '@/components/movement-row';
 import { UndoButton } from '@/components/undo-button';
@@ -56,9 +56,10 @@ const HISTORY_SHOWN = 15;
 
 function BinHistory({ binId }: { binId: string }): ReactElement {
   const history = useServerQuery(stockApi.movements, { query: { locationId: binId } });
-  const waiting = useDeferredValue(usePhone((state) => state.entries)).filter(
-    ({ change, state }) => state === 'waiting' && binIdsOf(change).includes(binId),
-  );
+  // A change to the queue brings a new floor, and so draws this again, after its verdict.
+  const waiting = usePhone
+    .getState()
+    .entries.filter(({ change, state }) => state === 'waiting' && binIdsOf(change).includes(binId));
   return (
     <>
       <Words kind="label">History</Words>
@@ -84,7 +85,7 @@ function BinHistory({ binId }: { binId: string }): ReactElement {
   );
 }
 
-const Lists = memo(function Lists(props: BinProps): ReactElement {
+export const BinDetails = memo(function BinDetails(props: BinProps): ReactElement {
   return (
     <>
       <BinContents {...props} />
@@ -92,8 +93,3 @@ const Lists = memo(function Lists(props: BinProps): ReactElement {
     </>
   );
 });
-
-/** The lists are long, so they are drawn a moment after the verdict of the scan that changed them. */
-export function BinDetails({ bin, floor, onItem }: BinProps): ReactElement {
-  return <Lists bin={useDeferredValue(bin)} floor={useDeferredValue(floor)} onItem={onItem} />;
-}

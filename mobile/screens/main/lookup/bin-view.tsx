@@ -10,6 +10,7 @@ import {
 } from '@fieldops/domain/flows/free-move-flow';
 import { binAtSite } from '@fieldops/domain/stock/transfers';
 import { type ReactElement, useState } from 'react';
+import { AfterVerdict } from '@/components/after-verdict';
 import { Button } from '@/components/button';
 import { Across } from '@/components/card';
 import { PrintLabelsButton } from '@/components/print-labels-button';
@@ -92,18 +93,20 @@ export function BinView({
     <Screen title={`Bin ${bin.code}`} subtitle={site.name} onBack={onBack} footer={footer}>
       {scanner}
       {posted && <PostedCard posted={posted} />}
-      {active && (
-        <CarriedCard
-          key={active.itemId}
-          draft={draft}
-          active={active}
-          floor={floor}
-          onQuantity={(qty) => send({ type: 'quantity', itemId: active.itemId, qty })}
-          onKeypad={() => setKeypad(true)}
-        />
-      )}
-      <BinDetails bin={bin} floor={floor} onItem={take} />
-      <PrintLabelsButton label="Print label" siteId={site.id} locationId={bin.id} />
+      <AfterVerdict>
+        {active && (
+          <CarriedCard
+            key={active.itemId}
+            draft={draft}
+            active={active}
+            floor={floor}
+            onQuantity={(qty) => send({ type: 'quantity', itemId: active.itemId, qty })}
+            onKeypad={() => setKeypad(true)}
+          />
+        )}
+        <BinDetails bin={bin} floor={floor} onItem={take} />
+        <PrintLabelsButton label="Print label" siteId={site.id} locationId={bin.id} />
+      </AfterVerdict>
       {keypad && active && (
         <KeypadSheet
           title="Quantity"

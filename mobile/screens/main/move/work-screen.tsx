@@ -4,6 +4,7 @@ import { isHeld } from '@fieldops/domain/tasks/states';
 import { pendingLines, remainingQty, STATUS_WORDS, TASK_TYPES } from '@fieldops/domain/tasks/task';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
+import { AfterVerdict } from '@/components/after-verdict';
 import { Button } from '@/components/button';
 import { Across } from '@/components/card';
 import { PutBackNotices } from '@/components/put-back-notices';
@@ -115,18 +116,20 @@ export function WorkScreen({ route, navigation }: RouteProps<'Work'>): ReactElem
       </View>
       {scanner}
       {posted && <PostedCard posted={posted} />}
-      {draft.stage === 'source' ? (
-        <LockedCard line={line} />
-      ) : (
-        <OpenLine
-          line={line}
-          draft={draft}
-          floor={stock}
-          picking={task.type === 'pick'}
-          onQuantity={(qty) => send({ type: 'quantity', qty })}
-          onKeypad={() => setSheet('quantity')}
-        />
-      )}
+      <AfterVerdict>
+        {draft.stage === 'source' ? (
+          <LockedCard line={line} />
+        ) : (
+          <OpenLine
+            line={line}
+            draft={draft}
+            floor={stock}
+            picking={task.type === 'pick'}
+            onQuantity={(qty) => send({ type: 'quantity', qty })}
+            onKeypad={() => setSheet('quantity')}
+          />
+        )}
+      </AfterVerdict>
       {isDemo() && <SampleLabels line={line} draft={draft} floor={stock} onCode={scan} />}
       {sheet === 'quantity' && (
         <KeypadSheet
