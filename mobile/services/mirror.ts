@@ -27,6 +27,13 @@ export interface Progress {
   total: number;
 }
 
+interface Fetched {
+  head: Head;
+  /** Where the server said to start over: a new copy, which holds every page but those in `deltas`. */
+  restarted?: SiteCopy;
+  deltas: Delta[];
+}
+
 /** Stores a new file, and gives its name. */
 type Write = (text: string, extension: string) => Promise<string>;
 
@@ -80,8 +87,8 @@ export class Mirror {
     show: (outcomes: Outcome[]) => void,
     onProgress: (progress: Progress) => void = () => undefined,
   ): Promise<boolean> {
-    const { head, deltas, reset } = await this.fetch(call, changeIds, onProgress);
-    const repack = reset || rowsIn(this.deltas) + rowsIn(deltas) > MOST_DELTA_ROWS;
+    const { head, deltas, restarted } = await this.fetch(call, changeIds, onProgress);
+    const repack = restarted || rowsIn(this.deltas) + rowsIn(deltas) > MOST_DELTA_ROWS;
     const sameCursors = JSON.stringify(head.cursors) === JSON.stringify(this.head.cursors);
     const sameWork = head.work === this.head.work && head.pool === this.head.pool;
     if (!repack && sameCursors && sameWork && head.outcomes.length === 0) return false;
@@ -97,7 +104,7 @@ export class Mirror {
     };
     let saved: Files & { copy?: SiteCopy };
     try {
-      saved = await (repack ? this.writeTables(write, fresh, reset) : this.writeDeltas(write, fresh));
+      saved = await (repack ? this.writeTables(write, fresh, restarted) : this.writeDeltas(write, fresh));
       await this.records.write(this.key, JSON.stringify({ ...head, pages: saved.pages, tables: saved.tables }));
     } catch (error) {
       // Each try would otherwise leave more files on a disk that is already full.
@@ -113,14 +120,10 @@ export class Mirror {
     return true;
   }
 
-  private async fetch(
-    call: Call,
-    changeIds: string[],
-    onProgress: (progress: Progress) => void,
-  ): Promise<{ head: Head; deltas: Delta[]; reset: boolean }> {
+  private async fetch(call: Call, changeIds: string[], onProgress: (progress: Progress) => void): Promise<Fetched> {
     let head = this.head;
     let deltas: Delta[] = [];
-    let reset = false;
+    let restarted: SiteCopy | undefined;
     let progress: Progress | undefined;
     for (let more = true; more;) {
       const sites = Object.fromEntries((head.work?.sites ?? []).map(({ id }) => [id, head.cursors.sites[id] ?? 0]));
@@ -130,10 +133,11 @@ export class Mirror {
         poolTag: head.pool?.tag,
         changeIds: changeIds.slice(0, MAX_ASKED_OUTCOMES),
       };
-      const answer = await call(syncApi.pull, { body });
+      // A new copy takes in each page while the server prepares the next.
+      const [answer] = await Promise.all([call(syncApi.pull, { body }), restarted && this.fill(restarted, deltas)]);
       const { cursors, delta, outcomes, remaining, work = head.work, pool = head.pool } = answer;
-      reset ||= answer.reset;
-      deltas = answer.reset ? [delta] : [...deltas, delta];
+      if (answer.reset) restarted = new SiteCopy();
+      deltas = restarted ? [delta] : [...deltas, delta];
       head = { ...head, cursors, outcomes, work, pool };
       more = remaining > 0 || (work?.sites ?? []).some(({ id }) => !(id in cursors.sites));
       if (remaining > 0 || (progress && rowsIn([delta]) > 0)) {
@@ -142,7 +146,16 @@ export class Mirror {
         onProgress((progress = { of, done, total: done + remaining }));
       }
     }
-    return { head, deltas, reset };
+    return { head, deltas, restarted };
+  }
+
+  /** Many rows wait for a request to leave, and with work on the screen, scans get their turn between slices. */
+  private async fill(copy: SiteCopy, deltas: Delta[]): Promise<void> {
+    const many = rowsIn(deltas) > MOST_DELTA_ROWS;
+    for (const slices of many && this.head.work ? slicesOf(deltas, ROWS_BETWEEN_PAUSES) : [deltas]) {
+      if (many) await new Promise((resolve) => setTimeout(resolve));
+      for (const delta of slices) copy.apply(delta);
+    }
   }
 
   private async writeDeltas(write: Write, fresh: Delta[]): Promise<Files> {
@@ -156,15 +169,9 @@ export class Mirror {
   }
 
   /** Builds the next copy beside the one in use, and writes the tables that differ. */
-  private async writeTables(write: Write, fresh: Delta[], reset: boolean): Promise<Files & { copy: SiteCopy }> {
-    const next = new SiteCopy(reset ? {} : this.copy.texts);
-    const deltas = reset ? fresh : [...this.deltas, ...fresh];
-    // With work on the screen, scans get their turn between slices.
-    const pausing = this.head.work && rowsIn(deltas) > MOST_DELTA_ROWS;
-    for (const slices of pausing ? slicesOf(deltas, ROWS_BETWEEN_PAUSES) : [deltas]) {
-      for (const delta of slices) next.apply(delta);
-      if (pausing) await new Promise((resolve) => setTimeout(resolve));
-    }
+  private async writeTables(write: Write, fresh: Delta[], restarted?: SiteCopy): Promise<Files & { copy: SiteCopy }> {
+    const next = restarted ?? new SiteCopy(this.copy.texts);
+    await this.fill(next, restarted ? fresh : [...this.deltas, ...fresh]);
     const texts: Record<string, string> = {};
     const tables: Files['tables'] = {};
     for (const [name, text] of next.pack()) {

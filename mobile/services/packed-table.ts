@@ -42,14 +42,7 @@ export class PackedTable<Value> {
   /** The text with every change in it. */
   pack(): string {
     if (this.changed.size === 0) return this.text;
-    const lines = Array.from(
-      this.changed,
-      ([key, value]) =>
-        labelOf(key) +
-        (value === undefined
-          ? ''
-          : `${JSON.stringify(value instanceof Map || value instanceof Set ? [...value] : value)}\n`),
-    );
+    const lines = Array.from(this.changed, ([key, value]) => lineOf(key, value));
     const parts: string[] = [];
     let copied = 0;
     for (const line of lines.sort()) {
@@ -91,4 +84,11 @@ export class PackedTable<Value> {
 /** JSON leaves no tab or line break in a key, and no key that is the start of another. */
 function labelOf(key: string): string {
   return `${JSON.stringify(key)}\t`;
+}
+
+/** A removed row is its label alone. Joined strings sort faster than added ones, which the engine keeps in pieces. */
+function lineOf(key: string, value: unknown): string {
+  if (value === undefined) return labelOf(key);
+  const stored = value instanceof Map || value instanceof Set ? [...value] : value;
+  return [labelOf(key), JSON.stringify(stored), '\n'].join('');
 }
