@@ -10,7 +10,6 @@ import { inRoot, readJson, run, scratchFolder } from './run.mjs';
 const ANDROID_PERMISSIONS = [
   'ACCESS_COARSE_LOCATION',
   'ACCESS_FINE_LOCATION',
-  'ACCESS_NETWORK_STATE',
   'CAMERA',
   'FOREGROUND_SERVICE',
   'FOREGROUND_SERVICE_LOCATION',
