@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { MAX_QTY } from './limits';
+import { figure } from './words';
 
 // PostgreSQL cannot store a NUL, and no database can store half of a surrogate pair.
 const UNSTORABLE = /\u0000|[\ud800-\udbff](?![\udc00-\udfff])|(?:^|[^\ud800-\udbff])[\udc00-\udfff]/;
@@ -14,7 +15,7 @@ export function textField(min: number, max: number): z.ZodString {
 }
 
 export function wholeNumberField(min: number, max: number): z.ZodNumber {
-  const rule = `Use a whole number from ${min} to ${max.toLocaleString('en-US')}`;
+  const rule = `Use a whole number from ${min} to ${figure(max)}`;
   return z.number(rule).int(rule).min(min, rule).max(max, rule);
 }
 

@@ -1,9 +1,16 @@
+// `toLocaleString` would set up a formatter at each call, which a scan cannot afford.
+const NUMBERS = new Intl.NumberFormat('en-US');
+
+export function figure(count: number): string {
+  return NUMBERS.format(count);
+}
+
 export function plural(count: number, noun: string): string {
-  return `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
+  return `${figure(count)} ${noun}${count === 1 ? '' : 's'}`;
 }
 
 export function goods(qty: number, itemName: string): string {
-  return `${qty.toLocaleString('en-US')} × ${itemName}`;
+  return `${figure(qty)} × ${itemName}`;
 }
 
 export function route(fromCode: string | null | undefined, toCode: string | null | undefined): string {
@@ -15,7 +22,7 @@ export function route(fromCode: string | null | undefined, toCode: string | null
 export function distanceWords(metres: number): string {
   if (metres < 950) return `${Math.round(metres / 10) * 10} m`;
   const km = metres / 1000;
-  return `${km < 100 ? km.toFixed(1) : Math.round(km).toLocaleString('en-US')} km`;
+  return `${km < 100 ? km.toFixed(1) : figure(Math.round(km))} km`;
 }
 
 export const SHORT_REASONS = ['Not on the shelf', 'Damaged', 'Cannot reach it'] as const;

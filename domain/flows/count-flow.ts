@@ -94,7 +94,7 @@ function wantedBins(task: Task): string {
 export function countPrompt(draft: CountDraft, facts: CountFacts): Prompt {
   if (!openBin(draft, facts.task)) return { title: 'Scan the bin', detail: wantedBins(facts.task) };
   return countIntent(draft, facts)
-    ? { title: 'Submit this bin', detail: 'First scan any item that is not listed.' }
+    ? { title: 'Submit this bin', detail: 'First scan any item that is not listed.', byTap: true }
     : { title: 'Count each item', detail: 'Tap an item to enter its count. Scan one that is not listed.' };
 }
 

@@ -53,8 +53,9 @@ export function startFreeMove(sourceId: string, typed: boolean = false): FreeMov
 
 export function promptForFreeMove(draft: FreeMoveDraft, floor: Floor): Prompt {
   if (draft.carried.length > 0) return { title: 'Scan the destination', detail: describeLoad(floor, draft.carried) };
-  if (floor.unitsIn(draft.sourceId) === 0) return { title: 'Scan another bin', detail: 'This one is empty' };
-  return { title: 'Scan an item to move it', detail: 'or tap its row' };
+  const bin = binCode(floor, draft.sourceId);
+  if (floor.unitsIn(draft.sourceId) === 0) return { title: 'Scan another bin', detail: `${bin} is empty` };
+  return { title: 'Scan an item to move it', detail: `From ${bin}. Or tap its row.` };
 }
 
 export function brokenClaims(draft: FreeMoveDraft, floor: Floor): Claim[] {

@@ -5,7 +5,8 @@ import type { Facts } from '../changes/facts';
 import { previewIntent } from '../changes/plan';
 import { orRefusal, Refusal, refusal } from '../refusals';
 import type { Transfer } from '../stock/transfers';
-import { pendingLines, remainingQty, type Task, type TaskLine } from '../tasks/task';
+import { isHeld } from '../tasks/states';
+import { pendingLines, remainingQty, STATUS_WORDS, type Task, type TaskLine } from '../tasks/task';
 import { BIN_FULL_REASON, goods } from '../words';
 import {
   type Attempts,
@@ -100,8 +101,14 @@ export function promptFor(draft: LineDraft, line: TaskLine): Prompt {
     case 'destination':
       return { title: 'Scan the destination', detail: (boundFor(draft, line) && line.toCode) || 'Any bin with room' };
     case 'confirm':
-      return { title: 'Check the quantity', detail: goods(draft.qty, line.itemName ?? '') };
+      return { title: 'Check the quantity', detail: goods(draft.qty, line.itemName ?? ''), byTap: true };
   }
+}
+
+/** For a task with no line to work on. With lines pending, the worker holds goods of one that was taken off it. */
+export function closingPrompt(task: Task): Prompt {
+  const whileHeld = pendingLines(task).length > 0 ? 'Put the goods back first' : 'Every line is done';
+  return { title: isHeld(task.status) ? whileHeld : STATUS_WORDS[task.status], detail: '', byTap: true };
 }
 
 function intentFor(draft: LineDraft, task: Task, toLocationId: string | null): Intent {

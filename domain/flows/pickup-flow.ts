@@ -85,7 +85,7 @@ export function pickupPrompt(draft: PickupDraft, task: Task): Prompt {
   const left = unaccounted(draft, task).length;
   return left > 0
     ? { title: 'Scan each package', detail: `${plural(left, 'package')} to go` }
-    : { title: 'Ready to confirm', detail: pickupTally(task) };
+    : { title: 'Ready to confirm', detail: pickupTally(task), byTap: true };
 }
 
 export function pickupTally({ lines }: Task): string {

@@ -13,6 +13,8 @@ export interface Verdict {
 export interface Prompt {
   title: string;
   detail: string;
+  /** The next step is a button, not a scan. */
+  byTap?: boolean;
 }
 
 /** What every flow's draft tracks about how its codes came in. */

@@ -1,6 +1,6 @@
 import { PLACE_FLAG_WORDS } from '@fieldops/domain/geo';
 import { type Movement, MOVEMENT_WORDS } from '@fieldops/domain/stock/ledger';
-import { route } from '@fieldops/domain/words';
+import { figure, route } from '@fieldops/domain/words';
 import type { ReactElement, ReactNode } from 'react';
 import { shortTime } from '@/services/times';
 import { Across, Pill, Row } from './card';
@@ -22,7 +22,7 @@ export function MovementRow({ movement, binId, children }: MovementRowProps): Re
       detail={`${route(movement.fromCode, movement.toCode)} · ${movement.actorName} · ${shortTime(movement.at)}`}
       end={
         <Words kind="header" tone={sign === '+' ? 'good' : 'text'}>
-          {sign + qty.toLocaleString('en-US')}
+          {sign + figure(qty)}
         </Words>
       }
     >

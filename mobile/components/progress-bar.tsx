@@ -21,4 +21,4 @@ export function ProgressBar({ label, share }: { label: string; share: number }):
   );
 }
 
-const styles = StyleSheet.create({ bar: { height: 6, borderRadius: 3 } });
+const styles = StyleSheet.create({ bar: { height: 4, borderRadius: 2 } });

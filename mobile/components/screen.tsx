@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, Platform, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACE } from '@/constants/theme';
@@ -16,10 +16,20 @@ interface ScreenProps {
   onRefresh?(): void;
   /** Stays at the bottom, in reach of a thumb. */
   footer?: ReactNode;
+  scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
-export function Screen({ title, subtitle, onBack, action, onRefresh, footer, children }: ScreenProps): ReactElement {
+export function Screen({
+  title,
+  subtitle,
+  onBack,
+  action,
+  onRefresh,
+  footer,
+  scrollRef,
+  children,
+}: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const page = {
     flex: 1,
@@ -48,6 +58,7 @@ export function Screen({ title, subtitle, onBack, action, onRefresh, footer, chi
           {action ?? (onBack && <View style={{ width: SPACE.target }} />)}
         </View>
         <ScrollView
+          ref={scrollRef}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.column}
           refreshControl={pulls ? <RefreshControl refreshing={false} onRefresh={onRefresh} /> : undefined}

@@ -1,5 +1,5 @@
 import { isStart } from '@fieldops/domain/changes/change';
-import { plural } from '@fieldops/domain/words';
+import { figure, plural } from '@fieldops/domain/words';
 import { memo, type ReactElement } from 'react';
 import { Pressable } from 'react-native';
 import { SPACE, tint } from '@/constants/theme';
@@ -22,7 +22,7 @@ function CopyProgress({ of, done, total }: Progress): ReactElement {
       <Words kind="strong">{COPY_WORDS[of]}</Words>
       <ProgressBar label={COPY_WORDS[of]} share={done / total} />
       <Words kind="small">
-        {done.toLocaleString('en-US')} of {plural(total, 'record')}, for scanning with no signal
+        {figure(done)} of {plural(total, 'record')}, for scanning with no signal
       </Words>
     </Card>
   );

@@ -5,7 +5,7 @@ import { orRefusal, Refusal } from '@fieldops/domain/refusals';
 import { type ReactElement, useState } from 'react';
 import { confirm } from '@/stores/confirm';
 import { FREE_MOVE } from '@/stores/drafts';
-import { announce, inTurn } from '@/stores/flows';
+import { announce, inTurn } from '@/stores/steps';
 import { isRecent, keepRecentMove, useRecentMoves } from '@/stores/recent-moves';
 import { usePhone } from '@/stores/session';
 import { Button } from './button';

@@ -1,20 +1,13 @@
-import { readBarcode, type Scan } from '@fieldops/domain/barcode/reader';
+import type { Scan } from '@fieldops/domain/barcode/reader';
 import { type FloorFacts, startFreeMove } from '@fieldops/domain/flows/free-move-flow';
 import { taskStartedBy } from '@fieldops/domain/flows/home-scan';
 import { runsByLines } from '@fieldops/domain/flows/line-flow';
 import { right, unknownCode } from '@fieldops/domain/flows/verdict';
 import { useRoute } from '@react-navigation/native';
 import { FREE_MOVE, keepDraft } from '@/stores/drafts';
-import {
-  advanceFreeMove,
-  announce,
-  commitStep,
-  inTurn,
-  sendToLine,
-  standingFreeMove,
-  standingLine,
-} from '@/stores/flows';
+import { readCode, scanEvent, sendToFreeMove, sendToLine, standingFreeMove, standingLine } from '@/stores/flows';
 import { usePhone } from '@/stores/session';
+import { announce, commitStep, inTurn } from '@/stores/steps';
 import { useRoutes } from './use-routes';
 import { useSite } from './use-site';
 
@@ -31,7 +24,7 @@ export function useScanAnything(): AnyScanner {
   const [routes, { site }] = [useRoutes(), useSite()];
   const present = usePhone((state) => state.present);
   const facts = site && present?.factsFor(site.id);
-  const read = (code: string): Scan => (facts ? readBarcode(code, facts.stock.index) : { kind: 'unknown', code });
+  const read = (code: string): Scan => readCode(facts, code);
   const afterTask = useRoute().name === 'Work';
   const lookUp = (itemId?: string): void =>
     afterTask ? routes.replace('Lookup', { itemId }) : routes.navigate('Lookup', { itemId });
@@ -44,11 +37,8 @@ export function useScanAnything(): AnyScanner {
   };
 
   const scan = (code: string, typed: boolean = false): void => {
-    const carrying = standingFreeMove();
-    if (carrying?.draft.carried.length) {
-      inTurn(FREE_MOVE, () =>
-        advanceFreeMove({ type: 'scan', scan: readBarcode(code, carrying.facts.stock.index), typed }),
-      );
+    if (standingFreeMove()?.draft.carried.length) {
+      sendToFreeMove((carrying) => scanEvent(carrying.facts, code, typed));
       return lookUp();
     }
     const found = read(code);

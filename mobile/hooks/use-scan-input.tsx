@@ -1,18 +1,15 @@
 import { mayType, type Verdict } from '@fieldops/domain/flows/verdict';
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { Button } from '@/components/button';
 import { TypeCodeSheet } from '@/components/scan-sheets';
 import { HardwareScanner } from '@/components/scanner/hardware-scanner';
 import { Viewfinder } from '@/components/scanner/viewfinder';
 import { useOverrideQuestion } from '@/stores/override';
 
-interface ScanInputOptions {
+export interface ScanTaker {
   /** Failed scans in a row. */
   misses: number;
-  tone: Verdict['tone'] | undefined;
-  /** A sheet hides the camera's picture, so what the camera sees is not taken. */
-  covered?: boolean;
   /** Whether a code would be right, for choosing among several in the frame. */
   wants(code: string): boolean;
   onCode(code: string, typed: boolean): void;
@@ -20,9 +17,17 @@ interface ScanInputOptions {
   onCannotScan(): void;
 }
 
+interface ScanInputOptions extends ScanTaker {
+  tone: Verdict['tone'] | undefined;
+  /** A sheet hides the camera's picture, so what the camera sees is not taken. */
+  covered?: boolean;
+}
+
 interface ScanInput {
-  /** The camera, the hardware scanner and the sheet for typing. Goes at the top of the screen. */
-  scanner: ReactElement;
+  /** Goes at the top of the page. */
+  camera: ReactNode;
+  /** The hardware scanner and the sheet for typing. Goes in the screen's overlays. */
+  keyboard: ReactElement;
   /** "Can't scan", which becomes "Type the code". Goes in an `Across` of the footer. */
   typeButton: ReactElement;
 }
@@ -44,20 +49,20 @@ export function useScanInput({ misses, tone, covered, wants, onCode, onCannotSca
     setTyping(false);
     onCode(code, true);
   };
-  const scanner = (
+  const camera = focused && (
+    <Viewfinder
+      tone={tone}
+      wants={(code) => !blind && wants(code)}
+      take={(code) => blind || onCode(code, false)}
+      onDenied={setNoCamera}
+    />
+  );
+  const keyboard = (
     <>
-      {focused && (
-        <Viewfinder
-          tone={tone}
-          wants={(code) => !blind && wants(code)}
-          take={(code) => blind || onCode(code, false)}
-          onDenied={setNoCamera}
-        />
-      )}
       {focused && !typing && !overriding && <HardwareScanner onCode={(code) => onCode(code, false)} />}
       {typing && <TypeCodeSheet onCode={takeTyped} onClose={() => setTyping(false)} />}
     </>
   );
   const typeButton = <Button grow kind="plain" label={canType ? 'Type the code' : "Can't scan"} onPress={cannotScan} />;
-  return { scanner, typeButton };
+  return { camera, keyboard, typeButton };
 }

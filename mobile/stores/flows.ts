@@ -1,10 +1,8 @@
-import { type Intent, taskIdOf } from '@fieldops/domain/changes/change';
-import { transfersOf } from '@fieldops/domain/changes/describe';
+import { readBarcode, type Scan } from '@fieldops/domain/barcode/reader';
 import {
   type CountDraft,
   type CountEvent,
   type CountFacts,
-  type CountRow,
   countRows,
   NO_COUNT,
   stepCount,
@@ -24,79 +22,20 @@ import {
   resumeLine,
   stepLine,
 } from '@fieldops/domain/flows/line-flow';
-import type { Step, Verdict } from '@fieldops/domain/flows/verdict';
+import type { ScanEvent, Step } from '@fieldops/domain/flows/verdict';
 import { isHeld } from '@fieldops/domain/tasks/states';
-import { randomUUID } from 'expo-crypto';
-import { create } from 'zustand';
-import { signal } from '@/services/feedback';
 import { confirm } from './confirm';
-import { countDraftOf, FREE_MOVE, freeDraftOf, keepDraft, lineDraftOf, type SavedDraft, useDrafts } from './drafts';
-import { keepRecentMove } from './recent-moves';
+import { countDraftOf, FREE_MOVE, freeDraftOf, lineDraftOf, useDrafts } from './drafts';
 import { usePhone } from './session';
+import { commitStep, inTurn } from './steps';
 
-export interface Posted {
-  changeId: string;
-  title: string;
-  intent: Intent;
-  /** For a count: its rows as they were submitted. */
-  counted?: CountRow[];
+/** The one way that a code, from whichever source, enters a flow. */
+export function scanEvent(facts: FloorFacts | undefined, code: string, typed: boolean = false): ScanEvent {
+  return { type: 'scan', scan: readCode(facts, code), typed };
 }
 
-export interface LastStep {
-  verdict?: Verdict;
-  posted?: Posted;
-}
-
-/** What the last step said, for the screen of the flow that it belongs to. */
-export const useLastStep = create<LastStep & { key?: string }>(() => ({}));
-
-export function announce(key: string, verdict?: Verdict, posted?: Posted): void {
-  if (verdict) signal(verdict);
-  useLastStep.setState({ key, verdict, posted });
-}
-
-const NOT_SAVED: Verdict = {
-  tone: 'wrong',
-  title: 'Not saved',
-  detail: 'This phone could not store it. Free some space, then try again.',
-};
-const NOT_CONFIRMED: Verdict = {
-  tone: 'warning',
-  title: 'Not confirmed',
-  detail: 'Do the last step again when you are nearer, or have an override note.',
-};
-let turn = Promise.resolve();
-
-/** Scans can come faster than the disk: each waits for the state that the one before leaves. */
-export function inTurn(key: string, work: () => Promise<void> | void): void {
-  turn = turn.then(work).catch(() => announce(key, NOT_SAVED));
-}
-
-/** The change is on disk before the screen says that it is done. If the worker backs out, the draft stays as it was. */
-export async function commitStep(
-  key: string,
-  facts: FloorFacts,
-  { draft, verdict, intent }: Step<SavedDraft['draft']>,
-  counted?: CountRow[],
-): Promise<void> {
-  const siteId = facts.site.id;
-  const changeId = useDrafts.getState()[key]?.changeId ?? randomUUID();
-  const spent = intent && ('counts' in draft || ('qty' in draft && draft.qty === 0));
-  let kept: Promise<void> | undefined;
-  const showStep = (): void => {
-    const transfers = intent ? transfersOf(intent) : [];
-    if (intent && transfers.length > 0) {
-      const [taskId, lineId] = [taskIdOf(intent), intent.kind === 'line' ? intent.lineId : null];
-      const move = { changeId, siteId, transfers, lineId, taskId, actorId: facts.actor.id };
-      keepRecentMove({ ...move, at: Date.now(), undone: false });
-    }
-    kept = keepDraft(key, spent ? undefined : { key, siteId, draft, changeId: intent ? randomUUID() : changeId });
-    announce(key, verdict, intent && verdict && { changeId, intent, title: verdict.title, counted });
-  };
-  // A finished line beside its old draft would read as goods to put back, and close the camera for an instant.
-  if (!intent) showStep();
-  else if (!(await confirm(intent, siteId, changeId, undefined, showStep))) announce(key, NOT_CONFIRMED);
-  await kept;
+export function readCode(facts: FloorFacts | undefined, code: string): Scan {
+  return facts ? readBarcode(code, facts.stock.index) : { kind: 'unknown', code };
 }
 
 function taskFacts(taskId: string): (FloorFacts & LineFacts) | undefined {
@@ -134,6 +73,8 @@ export function sendToLine(taskId: string, event: LineEvent): void {
     const { facts, draft } = standingLine(taskId);
     if (!facts || !draft) return;
     const step = stepLine(draft, event, facts);
+    // A second tap on Confirm changes nothing, and leaves the finished line on show.
+    if (step.draft === draft && !step.verdict) return;
     await commitStep(taskId, facts, step);
     await startByScan(facts, event, step);
   });
@@ -155,13 +96,22 @@ export function sendToCount(taskId: string, event: CountEvent): void {
   });
 }
 
-export function standingFreeMove(): { facts: FloorFacts; draft: FreeMoveDraft } | undefined {
+export interface StandingFreeMove {
+  facts: FloorFacts;
+  draft: FreeMoveDraft;
+}
+
+export function standingFreeMove(): StandingFreeMove | undefined {
   const saved = useDrafts.getState()[FREE_MOVE];
   const [draft, facts] = [freeDraftOf(saved), saved && usePhone.getState().present?.factsFor(saved.siteId)];
   return draft && facts?.stock.location(draft.sourceId) ? { facts, draft } : undefined;
 }
 
-export async function advanceFreeMove(event: FreeMoveEvent): Promise<void> {
-  const standing = standingFreeMove();
-  if (standing) await commitStep(FREE_MOVE, standing.facts, stepFreeMove(standing.draft, event, standing.facts));
+/** The event is made in its turn, from the state that the one before leaves. */
+export function sendToFreeMove(eventFor: (standing: StandingFreeMove) => FreeMoveEvent): void {
+  inTurn(FREE_MOVE, async () => {
+    const standing = standingFreeMove();
+    if (!standing) return;
+    await commitStep(FREE_MOVE, standing.facts, stepFreeMove(standing.draft, eventFor(standing), standing.facts));
+  });
 }

@@ -5,6 +5,7 @@ import { RowsRefusal } from '@fieldops/domain/imports/findings';
 import { HEADER_SEARCH_ROWS, headerFit, type Sheet } from '@fieldops/domain/imports/header';
 import { type ImportKind, MAX_IMPORT_ROWS } from '@fieldops/domain/imports/kinds';
 import { type Refusal, refusal } from '@fieldops/domain/refusals';
+import { figure } from '@fieldops/domain/words';
 import { CsvError, type Options, parse } from 'csv-parse';
 import { parse as parseAtOnce } from 'csv-parse/sync';
 
@@ -16,7 +17,7 @@ const MOST_LINES = 2 ** 20;
 const EMPTY_ROW: string[] = [];
 
 export function tooManyRows(): Refusal {
-  return refusal('too_large', `${MAX_IMPORT_ROWS.toLocaleString('en-US')} rows in one file`);
+  return refusal('too_large', `${figure(MAX_IMPORT_ROWS)} rows in one file`);
 }
 
 function dialect(separator: string): Options {

@@ -4,6 +4,7 @@ import { Button, Choices, IconButton } from '@/components/button';
 import { Across } from '@/components/card';
 import { ExportSheet } from '@/components/export-button';
 import { Screen } from '@/components/screen';
+import { SiteChoices } from '@/components/site-choices';
 import { useSite } from '@/hooks/use-site';
 import { ImportSheet } from './import-sheet';
 import { ItemList } from './item-list';
@@ -21,7 +22,7 @@ const SECTIONS = [
 type Section = (typeof SECTIONS)[number]['value'];
 
 export function CatalogScreen(): ReactElement {
-  const { site, sites, chooseSite } = useSite();
+  const { site } = useSite();
   const [chosen, setChosen] = useState<Section>('site');
   const [adding, setAdding] = useState<Section>();
   const [transfer, setTransfer] = useState<'import' | 'export'>();
@@ -47,14 +48,7 @@ export function CatalogScreen(): ReactElement {
         <Button grow kind="plain" label="Export" onPress={() => setTransfer('export')} />
       </Across>
       <Choices<Section> label="Section" options={SECTIONS} chosen={chosen} onPress={setChosen} />
-      {section !== 'site' && sites.length > 1 && (
-        <Choices
-          label="Site"
-          options={sites.map(({ id, name }) => ({ value: id, label: name }))}
-          chosen={site?.id}
-          onPress={chooseSite}
-        />
-      )}
+      {section !== 'site' && <SiteChoices />}
       {section === 'site' && <SiteList />}
       {section === 'location' && site && <LocationList siteId={site.id} />}
       {section === 'item' && <ItemList siteId={site?.id} />}

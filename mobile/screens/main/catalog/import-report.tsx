@@ -1,6 +1,6 @@
 import type { ImportSummary } from '@fieldops/domain/api/files';
 import { type Finding, placeOf } from '@fieldops/domain/imports/findings';
-import { plural } from '@fieldops/domain/words';
+import { figure, plural } from '@fieldops/domain/words';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/button';
@@ -29,9 +29,7 @@ function FindingList({ findings, total }: { findings: Finding[]; total: number }
       {shown < findings.length ? (
         <Button kind="plain" label="Show more rows" onPress={() => setShown(shown + ROWS_MORE)} />
       ) : (
-        total > findings.length && (
-          <Words kind="small">{`And ${(total - findings.length).toLocaleString('en-US')} more.`}</Words>
-        )
+        total > findings.length && <Words kind="small">{`And ${figure(total - findings.length)} more.`}</Words>
       )}
     </Card>
   );
@@ -63,8 +61,8 @@ export function ImportReport({ summary }: { summary: ImportSummary }): ReactElem
           detail={`${plural(rows, 'row')}${source}.${preview ? ' Nothing has changed yet.' : ''}`}
         />
         <Across wrap>
-          {FIGURES.filter(([figure]) => summary[figure] > 0).map(([figure, words, tone]) => (
-            <Pill key={figure} tone={tone} label={`${summary[figure].toLocaleString('en-US')} ${words}`} />
+          {FIGURES.filter(([tally]) => summary[tally] > 0).map(([tally, words, tone]) => (
+            <Pill key={tally} tone={tone} label={`${figure(summary[tally])} ${words}`} />
           ))}
         </Across>
         {preview && rows > 0 && (

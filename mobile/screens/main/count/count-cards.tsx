@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Card, Pill, Row } from '@/components/card';
 import { ChangeCard } from '@/components/change-card';
 import { Words } from '@/components/words';
-import type { Posted } from '@/stores/flows';
+import type { Posted } from '@/stores/steps';
 
 export function BinsToCount({ task }: { task: Task }): ReactElement {
   return (

@@ -7,7 +7,7 @@ import { Button } from '@/components/button';
 import { Across } from '@/components/card';
 import { SampleCodes } from '@/components/sample-codes';
 import { KeypadSheet } from '@/components/scan-sheets';
-import { NextStep } from '@/components/scanner/next-step';
+import { ScanScreen } from '@/components/scanner/scan-screen';
 import { Screen } from '@/components/screen';
 import { Sheet } from '@/components/sheet';
 import { Empty } from '@/components/states';
@@ -22,7 +22,7 @@ import { useCountFlow } from './use-count-flow';
 export function CountScreen({ route, navigation }: RouteProps<'Count'>): ReactElement {
   const { facts, draft, verdict, posted, send, scan, wants } = useCountFlow(route.params.taskId);
   const [discarding, setDiscarding] = useState(false);
-  const { scanner, typeButton } = useScanInput({
+  const { camera, keyboard, typeButton } = useScanInput({
     misses: draft.misses,
     tone: verdict?.tone,
     covered: discarding || !!draft.itemId,
@@ -63,35 +63,17 @@ export function CountScreen({ route, navigation }: RouteProps<'Count'>): ReactEl
     setDiscarding(false);
     send({ type: 'discard' });
   };
-  const footer = (
-    <>
-      <NextStep prompt={countPrompt(draft, facts)} verdict={verdict} />
-      <Across>
-        {typeButton}
-        {bin && (
-          <Button grow label="Submit" disabled={!countIntent(draft, facts)} onPress={() => send({ type: 'submit' })} />
-        )}
-      </Across>
-    </>
+  const actions = (
+    <Across>
+      {typeButton}
+      {bin && (
+        <Button grow label="Submit" disabled={!countIntent(draft, facts)} onPress={() => send({ type: 'submit' })} />
+      )}
+    </Across>
   );
-  return (
-    <Screen {...header} footer={footer}>
-      {scanner}
-      {posted && <Variances posted={posted} />}
-      {bin ? (
-        <OpenBin code={bin.fromCode ?? ''} rows={rows} onItem={(itemId) => send({ type: 'choose', itemId })} />
-      ) : (
-        <BinsToCount task={facts.task} />
-      )}
-      {bin && hasCounts(draft) && (
-        <Button kind="plain" label="Start this bin again" onPress={() => setDiscarding(true)} />
-      )}
-      {!bin && (
-        <SampleCodes
-          codes={bins.map(({ code, barcode }) => ({ label: code, code: barcode }))}
-          onCode={(code) => scan(code, false)}
-        />
-      )}
+  const overlays = (
+    <>
+      {keyboard}
       {counting && (
         <KeypadSheet
           key={counting.itemId}
@@ -109,6 +91,31 @@ export function CountScreen({ route, navigation }: RouteProps<'Count'>): ReactEl
           <Button kind="danger" label="Discard" onPress={discard} />
         </Sheet>
       )}
-    </Screen>
+    </>
+  );
+  return (
+    <ScanScreen
+      {...header}
+      step={{ prompt: countPrompt(draft, facts), verdict, saved: posted?.title }}
+      actions={actions}
+      overlays={overlays}
+    >
+      {camera}
+      {posted && <Variances posted={posted} />}
+      {bin ? (
+        <OpenBin code={bin.fromCode ?? ''} rows={rows} onItem={(itemId) => send({ type: 'choose', itemId })} />
+      ) : (
+        <BinsToCount task={facts.task} />
+      )}
+      {bin && hasCounts(draft) && (
+        <Button kind="plain" label="Start this bin again" onPress={() => setDiscarding(true)} />
+      )}
+      {!bin && (
+        <SampleCodes
+          codes={bins.map(({ code, barcode }) => ({ label: code, code: barcode }))}
+          onCode={(code) => scan(code, false)}
+        />
+      )}
+    </ScanScreen>
   );
 }

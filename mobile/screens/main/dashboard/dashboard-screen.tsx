@@ -1,9 +1,10 @@
 import { filesApi } from '@fieldops/domain/api/files';
 import { type ReactElement, useState } from 'react';
-import { Choices, IconButton } from '@/components/button';
+import { IconButton } from '@/components/button';
 import { Across } from '@/components/card';
 import { Screen } from '@/components/screen';
 import { Sheet } from '@/components/sheet';
+import { SiteChoices } from '@/components/site-choices';
 import { Empty } from '@/components/states';
 import { useRoutes } from '@/hooks/use-routes';
 import { useServerQuery } from '@/hooks/use-server';
@@ -14,7 +15,7 @@ import { SiteBoard } from './site-board';
 
 export function DashboardScreen(): ReactElement {
   const routes = useRoutes();
-  const { site, sites, chooseSite } = useSite();
+  const { site, sites } = useSite();
   const [choosing, setChoosing] = useState(false);
   const isAdmin = usePhone((state) => state.work?.me.role === 'admin');
   const { data: setup } = useServerQuery(filesApi.setup, {}, isAdmin);
@@ -40,15 +41,7 @@ export function DashboardScreen(): ReactElement {
       )}
       {choosing && (
         <Sheet title="Choose a site" onClose={() => setChoosing(false)}>
-          <Choices
-            label="Site"
-            options={sites.map(({ id, name }) => ({ value: id, label: name }))}
-            chosen={site?.id}
-            onPress={(id) => {
-              chooseSite(id);
-              setChoosing(false);
-            }}
-          />
+          <SiteChoices onChosen={() => setChoosing(false)} />
         </Sheet>
       )}
     </Screen>

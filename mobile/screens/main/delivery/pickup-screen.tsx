@@ -4,8 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { Button } from '@/components/button';
 import { Across } from '@/components/card';
 import { SampleCodes } from '@/components/sample-codes';
-import { NextStep } from '@/components/scanner/next-step';
-import { Screen } from '@/components/screen';
+import { ScanScreen } from '@/components/scanner/scan-screen';
 import { Sheet } from '@/components/sheet';
 import { Words } from '@/components/words';
 import type { RouteProps } from '@/constants/routes';
@@ -24,7 +23,7 @@ export function PickupScreen({ route, navigation }: RouteProps<'Pickup'>): React
     setAskingWhy(undefined);
     send({ type: 'scan', code, typed });
   };
-  const { scanner, typeButton } = useScanInput({
+  const { camera, keyboard, typeButton } = useScanInput({
     misses: draft.misses,
     tone: verdict?.tone,
     covered: !!askingWhy,
@@ -40,31 +39,15 @@ export function PickupScreen({ route, navigation }: RouteProps<'Pickup'>): React
     setAskingWhy(undefined);
     send({ type: 'missing', barcode, reason });
   };
-  const footer = (
-    <>
-      <NextStep prompt={pickupPrompt(draft, task)} verdict={verdict} />
-      <Across>
-        {toScan.length > 0 && typeButton}
-        <Button grow label="Confirm" disabled={unaccounted(draft, task).length > 0} onPress={finish} />
-      </Across>
-    </>
+  const actions = (
+    <Across>
+      {toScan.length > 0 && typeButton}
+      <Button grow label="Confirm" disabled={unaccounted(draft, task).length > 0} onPress={finish} />
+    </Across>
   );
-  const hub = <PlaceCard name={site.name} address={site.addressText} point={site} />;
-  // On the way there the hub matters most; after the first scan, the packages do.
-  const begun = task.linesFinished > 0;
-  return (
-    <Screen
-      title="Pickup"
-      subtitle={`${task.linesFinished} of ${task.lineCount} done`}
-      onBack={navigation.goBack}
-      footer={footer}
-    >
-      <RefusalNotice entries={entries} />
-      {!begun && hub}
-      {scanner}
-      <PackageList task={task} draft={draft} onMissing={setAskingWhy} />
-      <SampleCodes codes={toScan.map((code) => ({ label: code, code }))} onCode={scan} />
-      {begun && hub}
+  const overlays = (
+    <>
+      {keyboard}
       {askingWhy && (
         <Sheet title={`Why is ${askingWhy} missing?`} onClose={() => setAskingWhy(undefined)}>
           <Words kind="small">If it turns up before you confirm, just scan it.</Words>
@@ -73,6 +56,26 @@ export function PickupScreen({ route, navigation }: RouteProps<'Pickup'>): React
           ))}
         </Sheet>
       )}
-    </Screen>
+    </>
+  );
+  const hub = <PlaceCard name={site.name} address={site.addressText} point={site} />;
+  // On the way there the hub matters most; after the first scan, the packages do.
+  const begun = task.linesFinished > 0;
+  return (
+    <ScanScreen
+      title="Pickup"
+      subtitle={`${task.linesFinished} of ${task.lineCount} done`}
+      onBack={navigation.goBack}
+      step={{ prompt: pickupPrompt(draft, task), verdict }}
+      actions={actions}
+      overlays={overlays}
+    >
+      <RefusalNotice entries={entries} />
+      {!begun && hub}
+      {camera}
+      <PackageList task={task} draft={draft} onMissing={setAskingWhy} />
+      <SampleCodes codes={toScan.map((code) => ({ label: code, code }))} onCode={scan} />
+      {begun && hub}
+    </ScanScreen>
   );
 }

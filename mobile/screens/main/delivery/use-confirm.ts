@@ -1,6 +1,7 @@
 import type { Intent } from '@fieldops/domain/changes/change';
 import { useRef, useState } from 'react';
 import { confirm } from '@/stores/confirm';
+import { NOT_SAVED } from '@/stores/steps';
 
 interface Confirming {
   busy: boolean;
@@ -8,8 +9,6 @@ interface Confirming {
   /** Resolves to whether the change was queued. A second tap meanwhile queues nothing. */
   queue(intent: Intent): Promise<boolean>;
 }
-
-const NOT_SAVED = { message: 'This phone could not store it. Free some space, then try again.' };
 
 export function useConfirm(siteId: string): Confirming {
   const running = useRef(false);
@@ -23,5 +22,5 @@ export function useConfirm(siteId: string): Confirming {
     setState(queued === undefined ? 'failed' : 'idle');
     return !!queued;
   };
-  return { busy: state === 'busy', error: state === 'failed' ? NOT_SAVED : undefined, queue };
+  return { busy: state === 'busy', error: state === 'failed' ? { message: NOT_SAVED.detail } : undefined, queue };
 }

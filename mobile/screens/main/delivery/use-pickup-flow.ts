@@ -10,7 +10,7 @@ import { randomUUID } from 'expo-crypto';
 import { useLastStepOf } from '@/hooks/use-last-step';
 import { confirm } from '@/stores/confirm';
 import { keepDraft, useDrafts } from '@/stores/drafts';
-import { announce, inTurn } from '@/stores/flows';
+import { announce, inTurn } from '@/stores/steps';
 import { usePhone } from '@/stores/session';
 import { pickupDraftOf, type TaskState, taskStateOf } from './task-state';
 

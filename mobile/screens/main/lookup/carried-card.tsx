@@ -9,7 +9,7 @@ import { Stepper } from '@/components/stepper';
 import { Words } from '@/components/words';
 import { confirm } from '@/stores/confirm';
 import { FREE_MOVE } from '@/stores/drafts';
-import { inTurn } from '@/stores/flows';
+import { inTurn } from '@/stores/steps';
 
 interface CarriedProps {
   draft: FreeMoveDraft;

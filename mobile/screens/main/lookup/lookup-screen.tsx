@@ -1,79 +1,92 @@
-import { PAGE_SIZE } from '@fieldops/domain/limits';
+import { promptForFreeMove, stepFreeMove } from '@fieldops/domain/flows/free-move-flow';
+import { binCode } from '@fieldops/domain/stock/transfers';
 import { type ReactElement, useEffect, useState } from 'react';
-import { Choices } from '@/components/button';
-import { Across, Card, Row } from '@/components/card';
-import { NextStep } from '@/components/scanner/next-step';
-import { Screen } from '@/components/screen';
-import { Words } from '@/components/words';
+import { Across } from '@/components/card';
+import { ScanScreen } from '@/components/scanner/scan-screen';
+import { SiteChoices } from '@/components/site-choices';
 import type { RouteProps } from '@/constants/routes';
+import { useLastStepOf } from '@/hooks/use-last-step';
 import { useScanAnything } from '@/hooks/use-scan-anything';
-import { useScanInput } from '@/hooks/use-scan-input';
-import { useSite } from '@/hooks/use-site';
+import { type ScanTaker, useScanInput } from '@/hooks/use-scan-input';
 import { FREE_MOVE, keepDraft, useDrafts } from '@/stores/drafts';
-import { standingFreeMove, useLastStep } from '@/stores/flows';
-import { BinView } from './bin-view';
+import { scanEvent, sendToFreeMove, type StandingFreeMove, standingFreeMove } from '@/stores/flows';
+import { PostedCard } from '../move/line-cards';
+import { BinAction, BinView, CarriedKeypad, PromisedSheet } from './bin-view';
+import { ItemPlaces } from './item-places';
 
 const PROMPT = { title: 'Scan a bin or an item', detail: 'See its stock, or move it now' };
+const SECOND_TRY = { title: 'Try once more', detail: PROMPT.title };
 
-function leave(): void {
+function closeBin(): void {
   if (standingFreeMove()?.draft.carried.length === 0) void keepDraft(FREE_MOVE, undefined);
-  if (useLastStep.getState().key === FREE_MOVE) useLastStep.setState({}, true);
 }
 
-/** Waits for any scan, and shows where a scanned item is. A scanned bin takes the screen over. */
+function moveTaker({ facts, draft }: StandingFreeMove): ScanTaker {
+  return {
+    misses: draft.misses,
+    wants: (code) => stepFreeMove(draft, scanEvent(facts, code), facts).verdict?.tone !== 'wrong',
+    onCode: (code, typed) => sendToFreeMove(() => scanEvent(facts, code, typed)),
+    onCannotScan: () => sendToFreeMove(() => ({ type: 'cannot-scan' })),
+  };
+}
+
+/** Shows where a scanned item is, or opens a scanned bin for a move without a task. One camera serves both. */
 export function LookupScreen({ route, navigation }: RouteProps<'Lookup'>): ReactElement {
   const { facts, read, scan, openBin } = useScanAnything();
-  const { site, sites, chooseSite } = useSite();
+  const { verdict, posted } = useLastStepOf(FREE_MOVE);
   const [misses, setMisses] = useState(0);
-  const verdict = useLastStep((state) => (state.key === FREE_MOVE ? state.verdict : undefined));
-  const { scanner, typeButton } = useScanInput({
+  const [keypad, setKeypad] = useState(false);
+  useDrafts((state) => state[FREE_MOVE]);
+  useEffect(() => closeBin, []);
+  const move = standingFreeMove();
+  const lookupTaker: ScanTaker = {
     misses,
-    tone: verdict?.tone,
     wants: (code) => read(code).kind !== 'unknown',
     onCode: (code, typed) => {
       setMisses(read(code).kind === 'unknown' ? misses + 1 : 0);
       scan(code, typed);
     },
     onCannotScan: () => setMisses(misses + 1),
+  };
+  const taker = move ? moveTaker(move) : lookupTaker;
+  const { camera, keyboard, typeButton } = useScanInput({
+    ...taker,
+    tone: verdict?.tone,
+    covered: keypad,
+    onCode: (code, typed) => {
+      setKeypad(false);
+      taker.onCode(code, typed);
+    },
   });
-  useDrafts((state) => state[FREE_MOVE]);
-  useEffect(() => leave, []);
-  const standing = standingFreeMove();
-  if (standing) return <BinView {...standing} onBack={navigation.goBack} />;
 
   const item = facts?.stock.item(route.params.itemId ?? '');
-  const places = (item && facts?.stock.whereabouts(item.id)) ?? [];
-  const footer = (
+  const prompt = move ? promptForFreeMove(move.draft, move.facts.stock) : misses === 1 ? SECOND_TRY : PROMPT;
+  const actions = (
+    <Across>
+      {typeButton}
+      {move && <BinAction {...move} />}
+    </Across>
+  );
+  const overlays = (
     <>
-      <NextStep prompt={misses === 1 ? { title: 'Try once more', detail: PROMPT.title } : PROMPT} verdict={verdict} />
-      <Across>{typeButton}</Across>
+      {keyboard}
+      {move && keypad && <CarriedKeypad {...move} onClose={() => setKeypad(false)} />}
+      {move && <PromisedSheet {...move} />}
     </>
   );
   return (
-    <Screen title={item?.name ?? 'Look up'} subtitle={site?.name} onBack={navigation.goBack} footer={footer}>
-      {scanner}
-      {sites.length > 1 && (
-        <Choices
-          label="Site"
-          options={sites.map(({ id, name }) => ({ value: id, label: name }))}
-          chosen={site?.id}
-          onPress={chooseSite}
-        />
-      )}
-      {item && <Words kind="label">Where {item.sku} is</Words>}
-      {item && (
-        <Card>
-          {places.length === 0 && <Words kind="small">None is on record at this site.</Words>}
-          {places.slice(0, 4 * PAGE_SIZE).map(({ location, qty }) => (
-            <Row
-              key={location.id}
-              title={location.code}
-              end={<Words kind="header">{qty}</Words>}
-              onPress={() => openBin(location.id, true)}
-            />
-          ))}
-        </Card>
-      )}
-    </Screen>
+    <ScanScreen
+      title={move ? `Bin ${binCode(move.facts.stock, move.draft.sourceId)}` : (item?.name ?? 'Look up')}
+      subtitle={(move?.facts ?? facts)?.site.name}
+      onBack={navigation.goBack}
+      step={{ prompt, verdict, saved: posted?.title }}
+      actions={actions}
+      overlays={overlays}
+    >
+      {camera}
+      {move && posted && <PostedCard posted={posted} />}
+      {move ? <BinView {...move} onKeypad={() => setKeypad(true)} /> : <SiteChoices />}
+      {!move && facts && item && <ItemPlaces item={item} floor={facts.stock} onBin={(binId) => openBin(binId, true)} />}
+    </ScanScreen>
   );
 }

@@ -13,7 +13,7 @@ import { Stepper } from '@/components/stepper';
 import { UndoButton } from '@/components/undo-button';
 import { Words } from '@/components/words';
 import { useColors } from '@/hooks/use-colors';
-import type { Posted } from '@/stores/flows';
+import type { Posted } from '@/stores/steps';
 
 const CENTRED = { alignItems: 'center', paddingVertical: 24, borderRadius: 20 } as const;
 
