@@ -245,3 +245,17 @@ test('a variance is approved in Task Detail', async ({ desk: { page }, warehouse
   await expect(shown(page, /^Approved$/)).toBeVisible();
   expect((await warehouse.stock())[BIN_A]).toBe(8);
 });
+
+test('on a wide window a task opens beside the list, and both stay live', async ({ desk: { page }, warehouse }) => {
+  await page.setViewportSize({ width: 1280, height: 800 });
+  const { title } = await warehouse.putawayTask();
+  await expect(shown(page, 'Choose a task')).toBeVisible();
+  await openTask(page, title);
+  await expect(page.getByRole('heading', { name: 'Putaway #1' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Open: 1' })).toBeVisible();
+
+  await press(page, 'Cancel');
+  await press(page, 'Cancel task');
+  await expect(page.getByRole('button', { name: 'Cancelled: 1' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Edit' })).toBeHidden();
+});

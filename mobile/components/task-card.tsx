@@ -1,6 +1,7 @@
 import { STATUS_WORDS, type TaskSummary } from '@fieldops/domain/tasks/task';
 import type { ReactElement, ReactNode } from 'react';
 import { STATUS_TONES, TASK_LOOKS } from '@/constants/icons';
+import { useColors } from '@/hooks/use-colors';
 import { shortTime } from '@/services/times';
 import { Across, Card, Pill, Row } from './card';
 
@@ -8,6 +9,7 @@ export function TaskCard({
   task,
   detail,
   pills,
+  chosen,
   onPress,
   children,
 }: {
@@ -15,11 +17,13 @@ export function TaskCard({
   detail: string;
   /** Shown after the status and the due time. */
   pills?: ReactNode;
+  chosen?: boolean;
   onPress?(): void;
   children?: ReactNode;
 }): ReactElement {
+  const borderColor = useColors().fill;
   return (
-    <Card>
+    <Card style={chosen && { borderColor }}>
       <Row {...TASK_LOOKS[task.type]} title={task.title} detail={detail} onPress={onPress}>
         <Across wrap>
           <Pill label={STATUS_WORDS[task.status]} tone={STATUS_TONES[task.status]} />

@@ -42,7 +42,7 @@ const light: Colors = {
 };
 
 export const PALETTES = { dark, light };
-export const SPACE = { gutter: 16, gap: 12, radius: 16, target: 48, column: 720 } as const;
+export const SPACE = { gutter: 16, gap: 12, radius: 16, target: 48, column: 720, twoColumns: 1000 } as const;
 export const FONTS = { regular: 'Inter400', medium: 'Inter600', heavy: 'Inter800' } as const;
 
 export function tint(color: string): string {

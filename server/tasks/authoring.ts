@@ -20,7 +20,9 @@ import { saveProgress } from './save';
 
 /** Writes what a supervisor decides about a task: its lines, its due time and its customer. */
 async function writePlan(tx: Tx, task: Task, input: TaskInput): Promise<Task> {
-  const lines = await replaceLines(tx, task, input.lines ?? []);
+  await replaceLines(tx, task, input.lines ?? []);
+  // Read back, so that the headline names the bins in the order of the walk.
+  const { lines } = await taskById(tx.db, task.id);
   const delivery: Partial<TaskInput> = task.type === 'delivery' ? input : {};
   const {
     customerName = null,

@@ -63,7 +63,7 @@ function lineFrom(stock: SiteStock, task: Task, input: LineInput): TaskLine {
 }
 
 /** Makes the given lines the task's lines. One with work on it can be neither changed nor left out. */
-export async function replaceLines(tx: Tx, task: Task, inputs: readonly LineInput[]): Promise<TaskLine[]> {
+export async function replaceLines(tx: Tx, task: Task, inputs: readonly LineInput[]): Promise<void> {
   const { siteId } = task;
   const stock = new SiteStock(tx, siteId);
   await stock.loadRecords(
@@ -93,5 +93,4 @@ export async function replaceLines(tx: Tx, task: Task, inputs: readonly LineInpu
     }),
   );
   await tx.mark(siteId, 'claims');
-  return lines;
 }

@@ -275,3 +275,10 @@ describeApi('editing', (server) => {
     await w.admin.call(catalogApi.deleteItem, item);
   });
 });
+
+describeApi('headlines', (server) => {
+  test('a count names its bins in path order', async () => {
+    const w = await Warehouse.open(server);
+    expect((await w.task(countOf(w.c, w.b, w.a))).where).toBe('A, B and 1 more');
+  });
+});

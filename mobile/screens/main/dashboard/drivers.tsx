@@ -5,15 +5,13 @@ import { PlaceMap } from '@/components/place-map';
 import { Trouble } from '@/components/states';
 import { Words } from '@/components/words';
 import { TASK_LOOKS } from '@/constants/icons';
-import { useRoutes } from '@/hooks/use-routes';
 import { useServerQuery } from '@/hooks/use-server';
 import { shortTime } from '@/services/times';
 import { Section } from './section';
 import { pointWords } from './task-words';
 
 /** The list is always there, since a build may have no map. */
-export function Drivers({ siteId }: { siteId: string }): ReactElement | null {
-  const routes = useRoutes();
+export function Drivers({ siteId, onTask }: { siteId: string; onTask(taskId: string): void }): ReactElement | null {
   const { data, error, refetch } = useServerQuery(deliveryApi.drivers, { query: { siteId } });
   const drivers = data?.drivers ?? [];
   if (drivers.length === 0 && !error) return null;
@@ -35,7 +33,7 @@ export function Drivers({ siteId }: { siteId: string }): ReactElement | null {
               {...TASK_LOOKS.delivery}
               title={displayName}
               detail={`To ${destAddress}`}
-              onPress={() => routes.navigate('TaskDetail', { taskId })}
+              onPress={() => onTask(taskId)}
             >
               <Words kind="small" tone={ping ? 'muted' : 'warning'}>
                 {ping ? `Last seen ${shortTime(ping.at)}\n${pointWords(ping.lat, ping.lng)}` : 'No location yet'}

@@ -1,5 +1,5 @@
 import { tasksApi } from '@fieldops/domain/api/tasks';
-import { TASK_TYPES, taskLabel } from '@fieldops/domain/tasks/task';
+import { taskLabel } from '@fieldops/domain/tasks/task';
 import type { ReactElement } from 'react';
 import { Screen } from '@/components/screen';
 import { Skeleton, Trouble } from '@/components/states';
@@ -15,12 +15,15 @@ import { TaskTimeline } from './task-timeline';
 import { progressWords } from './task-words';
 
 export function TaskDetailScreen({ route, navigation }: RouteProps<'TaskDetail'>): ReactElement {
-  const { data: task, error, refetch } = useServerQuery(tasksApi.detail, { params: { id: route.params.taskId } });
+  return <TaskDetail taskId={route.params.taskId} onBack={() => navigation.goBack()} />;
+}
+
+export function TaskDetail({ taskId, onBack }: { taskId: string; onBack?(): void }): ReactElement {
+  const { data: task, error, refetch } = useServerQuery(tasksApi.detail, { params: { id: taskId } });
   return (
     <Screen
       title={task ? taskLabel(task.type, task.number) : 'Task'}
-      subtitle={task && TASK_TYPES[task.type].name}
-      onBack={() => navigation.goBack()}
+      onBack={onBack}
       footer={task && <TaskActions task={task} />}
     >
       <Trouble error={error} onRetry={() => void refetch()} />

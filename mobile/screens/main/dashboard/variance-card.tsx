@@ -29,7 +29,7 @@ export function VarianceCard({ count }: { count: CountEntry }): ReactElement {
       <Row
         icon="warning-outline"
         tone="warning"
-        title={`${count.itemName} in ${count.locationCode}`}
+        title={`${count.locationCode} · ${count.itemName}`}
         detail={`${count.countedByName} · ${shortTime(count.countedAt)}`}
       >
         <Words kind="small" tone="warning">

@@ -1,13 +1,15 @@
 import { isStart } from '@fieldops/domain/changes/change';
 import { failureWords } from '@fieldops/domain/changes/task-rules';
+import { PAGE_SIZE } from '@fieldops/domain/limits';
 import { SETTLEMENT_WORDS } from '@fieldops/domain/stock/cases';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { Button } from '@/components/button';
 import { Across, Card, Pill, Row } from '@/components/card';
 import { Screen } from '@/components/screen';
 import { Empty } from '@/components/states';
 import { Words } from '@/components/words';
 import type { RouteProps } from '@/constants/routes';
+import type { Entry } from '@/services/outbox';
 import { shortTime } from '@/services/times';
 import { currentPhone, usePhone } from '@/stores/session';
 import { KeptPhotoView } from '../delivery/kept-photo-view';
@@ -20,13 +22,18 @@ const STATES = {
   refused: { label: 'Refused', tone: 'error' },
 } as const;
 
+const needsWorker = ({ state }: Entry): boolean => state === 'parked' || state === 'refused';
+
 export function ChangesScreen({ navigation }: RouteProps<'Changes'>): ReactElement {
   const { entries, work } = usePhone();
-  const shown = entries.filter(({ change, state }) => state === 'parked' || !isStart(change));
+  const [most, setMost] = useState(PAGE_SIZE);
+  const listed = entries
+    .filter(({ change, state }) => state === 'parked' || !isStart(change))
+    .sort((a, b) => Number(needsWorker(b)) - Number(needsWorker(a)));
   return (
     <Screen title="Your changes" onBack={navigation.goBack}>
-      {shown.length === 0 && <Empty icon="cloud-done-outline" title="Everything is recorded" />}
-      {shown.map((entry) => {
+      {listed.length === 0 && <Empty icon="cloud-done-outline" title="Everything is recorded" />}
+      {listed.slice(0, most).map((entry) => {
         const { change, summary, state } = entry;
         const kept = work?.cases.find(({ id }) => id === change.id);
         const settlement = kept?.settlement;
@@ -57,6 +64,7 @@ export function ChangesScreen({ navigation }: RouteProps<'Changes'>): ReactEleme
           </Card>
         );
       })}
+      {listed.length > most && <Button kind="plain" label="Show more" onPress={() => setMost(most + PAGE_SIZE)} />}
     </Screen>
   );
 }

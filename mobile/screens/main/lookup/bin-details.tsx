@@ -5,9 +5,10 @@ import { describeClaims } from '@fieldops/domain/flows/free-move-flow';
 import { PAGE_SIZE } from '@fieldops/domain/limits';
 import type { Floor } from '@fieldops/domain/stock/floor';
 import { roomIn } from '@fieldops/domain/stock/transfers';
-import { plural } from '@fieldops/domain/words';
+import { figure } from '@fieldops/domain/words';
 import { memo, type ReactElement } from 'react';
 import { Across, Card, Pill, Row } from '@/components/card';
+import { FiguresCard } from '@/components/figures-card';
 import { MovementRow } from '@/components/movement-row';
 import { UndoButton } from '@/components/undo-button';
 import { Words } from '@/components/words';
@@ -24,12 +25,18 @@ function BinContents({ bin, floor, onItem }: BinProps): ReactElement {
   const contents = floor.contents(bin.id);
   return (
     <>
-      <Across wrap>
-        <Pill label={plural(contents.length, 'item')} />
-        <Pill label={plural(floor.unitsIn(bin.id), 'unit')} />
-        <Pill tone="accent" label={bin.capacity === null ? 'No limit on room' : `Room for ${roomIn(floor, bin)}`} />
-        {bin.blocked && <Pill tone="error" label="Blocked: stock may only leave" />}
-      </Across>
+      <FiguresCard
+        figures={[
+          { label: 'Items', value: figure(contents.length) },
+          { label: 'Units', value: figure(floor.unitsIn(bin.id)) },
+          { label: 'Room', value: bin.capacity === null ? 'No limit' : figure(roomIn(floor, bin)) },
+        ]}
+      />
+      {bin.blocked && (
+        <Across>
+          <Pill tone="error" label="Blocked: stock may only leave" />
+        </Across>
+      )}
       <Words kind="label">In this bin</Words>
       <Card>
         {contents.length === 0 && <Words kind="small">Nothing is on record here.</Words>}

@@ -7,6 +7,7 @@ import { Card, Row } from '@/components/card';
 import { Screen } from '@/components/screen';
 import { Skeleton, Trouble } from '@/components/states';
 import { Words } from '@/components/words';
+import { ROLE_WORDS, SKILL_WORDS } from '@/constants/people';
 import { useColors } from '@/hooks/use-colors';
 import { useServerAction } from '@/hooks/use-server';
 import { setPreferences, usePreferences } from '@/stores/preferences';
@@ -23,17 +24,27 @@ export function ProfileScreen(): ReactElement {
   const [{ theme, serverUrl }, colors] = [usePreferences(), useColors()];
   const update = useServerAction(peopleApi.updateMe);
   const unsent = entries.filter(({ state }) => state === 'waiting' || state === 'parked').length;
+  // The web has a name of its own for the thumb's colour when on.
+  const thumb = { thumbColor: colors.onFill, activeThumbColor: colors.onFill };
   return (
     <Screen title="Profile">
       {work ? (
         <Card glow>
-          <Row icon="person-outline" title={work.me.displayName} detail={`${work.me.phone} · ${work.me.role}`} />
+          <Row
+            icon="person-outline"
+            title={work.me.displayName}
+            detail={`${work.me.phone} · ${ROLE_WORDS[work.me.role]}`}
+          />
           <Row
             icon="business-outline"
             title="Approved sites"
             detail={work.sites.map(({ name }) => name).join(', ') || 'None yet'}
           />
-          <Row icon="construct-outline" title="Skills" detail={work.me.skills.join(', ') || 'None yet'} />
+          <Row
+            icon="construct-outline"
+            title="Skills"
+            detail={work.me.skills.map((skill) => SKILL_WORDS[skill]).join(', ') || 'None yet'}
+          />
           <Row
             icon="hand-left-outline"
             title="Available"
@@ -42,6 +53,7 @@ export function ProfileScreen(): ReactElement {
               <Switch
                 aria-label="Available"
                 value={work.me.available}
+                {...thumb}
                 trackColor={{ true: colors.fill }}
                 onValueChange={(available) => update.mutate({ body: { available } })}
               />
