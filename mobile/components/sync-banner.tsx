@@ -4,9 +4,9 @@ import { memo, type ReactElement } from 'react';
 import { Pressable } from 'react-native';
 import { SPACE, tint } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
+import { usePhoneLater } from '@/hooks/use-phone-later';
 import { useRoutes } from '@/hooks/use-routes';
 import type { Progress } from '@/services/mirror';
-import { usePhone } from '@/stores/session';
 import { Across, Card } from './card';
 import { Icon } from './icon';
 import { ProgressBar } from './progress-bar';
@@ -29,7 +29,7 @@ function CopyProgress({ of, done, total }: Progress): ReactElement {
 }
 
 export const SyncBanner = memo(function SyncBanner(): ReactElement | null {
-  const { trouble, entries, progress } = usePhone();
+  const { trouble, entries, progress } = usePhoneLater();
   const [colors, routes] = [useColors(), useRoutes()];
   if (progress) return <CopyProgress {...progress} />;
   const count = (state: string): number =>

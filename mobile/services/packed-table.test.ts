@@ -23,6 +23,8 @@ test('a table agrees with a Map before and after each packing, whatever its keys
         for (const each of [table, packed]) {
           expect([...model.keys()].map((name) => each.get(name))).toEqual([...model.values()]);
           expect(each.values().sort()).toEqual([...model.values()].filter((value) => value !== undefined).sort());
+          for (const [name, value] of model)
+            if (value !== undefined) expect(each.keysThatMayHold(value)).toContain(name);
         }
         table = new PackedTable(table.pack());
       }

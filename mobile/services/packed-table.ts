@@ -1,4 +1,10 @@
-export type Reviver<Value> = (stored: never) => Value;
+/** How a value goes into JSON, and comes back. */
+export interface Packing<Value> {
+  store(value: Value): unknown;
+  revive(stored: never, key: string): Value;
+}
+
+const AS_IT_IS = { store: (value: unknown): unknown => value, revive: (stored: never): never => stored };
 
 /**
  * A map kept as sorted lines of text, `key<tab>value`, both in JSON. A row is found by bisection and parsed when it is
@@ -9,10 +15,9 @@ export class PackedTable<Value> {
   /** Undefined stands for a removed row. */
   private readonly changed = new Map<string, Value | undefined>();
 
-  /** A Map or a Set is stored as a list, and `revive` makes it again. */
   constructor(
     private readonly text: string = '',
-    private readonly revive: Reviver<Value> = (stored) => stored,
+    private readonly packing: Packing<Value> = AS_IT_IS,
   ) {}
 
   get(key: string): Value | undefined {
@@ -39,10 +44,20 @@ export class PackedTable<Value> {
     return [...stored, ...this.changed.values()].filter((value) => value !== undefined);
   }
 
+  /** The keys of every row that holds this string, among some that do not. Searching the text spares an index. */
+  keysThatMayHold(wanted: string): string[] {
+    const [keys, json] = [[...this.changed.keys()], JSON.stringify(wanted)];
+    for (let at = this.text.indexOf(json); at >= 0; at = this.text.indexOf(json, this.endOfLine(at))) {
+      const start = this.text.lastIndexOf('\n', at) + 1;
+      keys.push(JSON.parse(this.text.slice(start, this.text.indexOf('\t', start))));
+    }
+    return keys;
+  }
+
   /** The text with every change in it. */
   pack(): string {
     if (this.changed.size === 0) return this.text;
-    const lines = Array.from(this.changed, ([key, value]) => lineOf(key, value));
+    const lines = Array.from(this.changed, ([key, value]) => this.lineOf(key, value));
     const parts: string[] = [];
     let copied = 0;
     for (const line of lines.sort()) {
@@ -58,8 +73,15 @@ export class PackedTable<Value> {
     return parts.join('');
   }
 
+  /** A removed row is its label alone. Joined strings sort faster than added ones, which the engine keeps in pieces. */
+  private lineOf(key: string, value: Value | undefined): string {
+    return value === undefined
+      ? labelOf(key)
+      : [labelOf(key), JSON.stringify(this.packing.store(value)), '\n'].join('');
+  }
+
   private parse(key: string, json: string): Value {
-    const value = this.revive(JSON.parse(json) as never);
+    const value = this.packing.revive(JSON.parse(json) as never, key);
     this.parsed.set(key, value);
     return value;
   }
@@ -84,11 +106,4 @@ export class PackedTable<Value> {
 /** JSON leaves no tab or line break in a key, and no key that is the start of another. */
 function labelOf(key: string): string {
   return `${JSON.stringify(key)}\t`;
-}
-
-/** A removed row is its label alone. Joined strings sort faster than added ones, which the engine keeps in pieces. */
-function lineOf(key: string, value: unknown): string {
-  if (value === undefined) return labelOf(key);
-  const stored = value instanceof Map || value instanceof Set ? [...value] : value;
-  return [labelOf(key), JSON.stringify(stored), '\n'].join('');
 }

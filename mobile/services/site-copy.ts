@@ -3,11 +3,18 @@ import { barcodeKey, nameKey } from '@fieldops/domain/barcode/keys';
 import type { Item, Location } from '@fieldops/domain/catalog';
 import { byPath, type Claim, type Floor } from '@fieldops/domain/stock/floor';
 import { levelChanges, totalUnits, type Transfer } from '@fieldops/domain/stock/transfers';
-import { PackedTable, type Reviver } from './packed-table';
+import { PackedTable, type Packing } from './packed-table';
 
 /** Quantities by item. */
 type Levels = Map<string, number>;
-type OpenTable = <Value>(name: string, revive?: Reviver<Value>) => PackedTable<Value>;
+type OpenTable = <Value>(name: string, packing?: Packing<Value>) => PackedTable<Value>;
+
+const LEVELS: Packing<Levels> = { store: (levels) => [...levels], revive: (stored) => new Map(stored) };
+const IDS: Packing<Set<string>> = { store: (ids) => [...ids], revive: (stored) => new Set(stored) };
+const ITEM: Packing<Item> = {
+  store: ({ sku, name, barcode, unit }) => [sku, name, barcode, unit],
+  revive: ([sku, name, barcode, unit]: [string, string, string, string], id) => ({ id, sku, name, barcode, unit }),
+};
 
 /** Items or bins by id, by barcode and by the name that people type. */
 class Labelled<Row extends { id: string; barcode: string }> {
@@ -19,8 +26,10 @@ class Labelled<Row extends { id: string; barcode: string }> {
     open: OpenTable,
     name: string,
     private readonly nameOf: (row: Row) => string,
+    packing?: Packing<Row>,
   ) {
-    [this.rows, this.idsByBarcode, this.idsByName] = [open(name), open(`${name}/barcodes`), open(`${name}/names`)];
+    this.rows = open(name, packing);
+    [this.idsByBarcode, this.idsByName] = [open(`${name}/barcodes`), open(`${name}/names`)];
   }
 
   put(row: Row): void {
@@ -45,8 +54,6 @@ interface SiteTables {
   bins: Labelled<Location>;
   /** By bin. */
   levels: PackedTable<Levels>;
-  /** The bins that hold each item. */
-  holders: PackedTable<Set<string>>;
   /** By line. */
   claims: PackedTable<Claim>;
   /** The lines that claim each item. */
@@ -77,24 +84,23 @@ export class SiteCopy {
 
   /** Takes the texts of the tables, by name. */
   constructor(readonly texts: Readonly<Record<string, string>> = {}) {
-    this.items = new Labelled(this.open, 'items', (item) => item.sku);
+    this.items = new Labelled(this.open, 'items', (item) => item.sku, ITEM);
     for (const name of Object.keys(texts)) if (name.endsWith('/bins')) this.site(name.slice(0, -'/bins'.length));
   }
 
-  private readonly open: OpenTable = (name, revive) => {
-    const table = new PackedTable(this.texts[name], revive);
+  private readonly open: OpenTable = (name, packing) => {
+    const table = new PackedTable(this.texts[name], packing);
     this.tables.set(name, table);
     return table;
   };
 
   private site(siteId: string): SiteTables {
-    const open: OpenTable = (name, revive) => this.open(`${siteId}/${name}`, revive);
+    const open: OpenTable = (name, packing) => this.open(`${siteId}/${name}`, packing);
     const site: SiteTables = this.sites.get(siteId) ?? {
       bins: new Labelled(open, 'bins', (bin) => bin.code),
-      levels: open('levels', (stored) => new Map(stored)),
-      holders: open('holders', (stored) => new Set(stored)),
+      levels: open('levels', LEVELS),
       claims: open('claims'),
-      claimants: open('claimants', (stored) => new Set(stored)),
+      claimants: open('claimants', IDS),
     };
     this.sites.set(siteId, site);
     return site;
@@ -110,7 +116,6 @@ export class SiteCopy {
       if (locations.length + removedLocationIds.length > 0) site.path = undefined;
       for (const [binId, itemId, qty] of levels) {
         const held = site.levels.get(binId) ?? new Map();
-        if (held.has(itemId) !== qty > 0) listUnder(site.holders, itemId, binId, qty > 0);
         if (qty > 0) held.set(itemId, qty);
         else held.delete(itemId);
         site.levels.set(binId, held);
@@ -154,15 +159,12 @@ export class SiteCopy {
           .filter(([, qty]) => qty > 0)
           .map(([itemId, qty]) => ({ itemId, qty })),
       unitsIn: (binId) => totalUnits(floor.contents(binId)),
-      whereabouts(itemId) {
-        const binIds = new Set(site.holders.get(itemId));
-        changed.forEach((levels, binId) => levels.has(itemId) && binIds.add(binId));
-        return [...binIds]
+      whereabouts: (itemId) =>
+        [...new Set([...site.levels.keysThatMayHold(itemId), ...changed.keys()])]
+          .filter((binId) => floor.onHand(binId, itemId) > 0)
           .flatMap((binId) => floor.location(binId) ?? [])
           .sort(byPath)
-          .map((location) => ({ location, qty: floor.onHand(location.id, itemId) }))
-          .filter(({ qty }) => qty > 0);
-      },
+          .map((location) => ({ location, qty: floor.onHand(location.id, itemId) })),
       claimsOn: (binId, itemId) =>
         [...(site.claimants.get(itemId) ?? [])]
           .flatMap((lineId) => site.claims.get(lineId) ?? [])
