@@ -34,6 +34,13 @@ export class PackedTable<Value> {
     this.changed.set(key, value);
   }
 
+  /** The row to change in place, or a new one. */
+  edit(key: string, create: () => Value): Value {
+    let value = this.changed.get(key);
+    if (value === undefined) this.changed.set(key, (value = this.get(key) ?? create()));
+    return value;
+  }
+
   values(): Value[] {
     const stored = this.text.split('\n').flatMap((line) => {
       const tab = line.indexOf('\t');

@@ -61,14 +61,6 @@ interface SiteTables {
   path?: Location[];
 }
 
-function listUnder(table: PackedTable<Set<string>>, key: string, id: string, listed: boolean): void {
-  const ids = table.get(key) ?? new Set();
-  if (ids.has(id) === listed) return;
-  if (listed) ids.add(id);
-  else ids.delete(id);
-  table.set(key, ids);
-}
-
 /** A site as the server last told it, which waiting changes can be laid on without touching it. */
 export interface Overlay extends Floor {
   add(transfers: readonly Transfer[]): void;
@@ -115,16 +107,16 @@ export class SiteCopy {
       for (const bin of locations) site.bins.put(bin);
       if (locations.length + removedLocationIds.length > 0) site.path = undefined;
       for (const [binId, itemId, qty] of levels) {
-        const held = site.levels.get(binId) ?? new Map();
+        const held = site.levels.edit(binId, () => new Map());
         if (qty > 0) held.set(itemId, qty);
         else held.delete(itemId);
-        site.levels.set(binId, held);
       }
+      const claimantsOf = ({ itemId }: Claim): Set<string> => site.claimants.edit(itemId, () => new Set());
       for (const claim of claims) {
         const old = site.claims.get(claim.lineId);
-        if (old && old.itemId !== claim.itemId) listUnder(site.claimants, old.itemId, claim.lineId, false);
+        if (old) claimantsOf(old).delete(claim.lineId);
         site.claims.set(claim.lineId, claim.qty > 0 ? claim : undefined);
-        listUnder(site.claimants, claim.itemId, claim.lineId, claim.qty > 0);
+        if (claim.qty > 0) claimantsOf(claim).add(claim.lineId);
       }
     }
   }
