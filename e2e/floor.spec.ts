@@ -83,6 +83,7 @@ test('a move is undone offline, and says what to carry back', async ({ floor: { 
     await press(page, 'Undo');
     await expect(shown(page, `Carry 4 × Packing tape from ${BIN_B} back to ${BIN_A}.`)).toBeVisible();
     await press(page, 'Undo the move');
+    await expect(shown(page, 'The move is undone')).toBeVisible();
     await expect(shown(page, 'Offline · 2 changes waiting')).toBeVisible();
   };
   await offline(page, warehouse, steps, 10, 0);

@@ -1,12 +1,11 @@
 import { describeReturn } from '@fieldops/domain/changes/describe';
 import { previewIntent } from '@fieldops/domain/changes/plan';
-import { right } from '@fieldops/domain/flows/verdict';
 import { orRefusal, Refusal } from '@fieldops/domain/refusals';
 import { type ReactElement, useState } from 'react';
 import { usePhoneLater } from '@/hooks/use-phone-later';
 import { confirm } from '@/stores/confirm';
 import { FREE_MOVE } from '@/stores/drafts';
-import { announce, inTurn } from '@/stores/steps';
+import { announceUndone, inTurn } from '@/stores/steps';
 import { isRecent, keepRecentMove, useRecentMoves } from '@/stores/recent-moves';
 import { Button } from './button';
 import { Sheet } from './sheet';
@@ -31,7 +30,7 @@ export function UndoButton({ changeId }: { changeId: string | null }): ReactElem
     inTurn(key, async () => {
       await confirm(intent, move.siteId, undefined, move);
       keepRecentMove({ ...move, undone: true });
-      announce(key, right('Undone'));
+      announceUndone(key);
     });
   };
   return (

@@ -21,6 +21,8 @@ export interface Posted {
 export interface LastStep {
   verdict?: Verdict;
   posted?: Posted;
+  /** What went on disk, in words. */
+  saved?: string;
 }
 
 /** What the last step said, for the screen of the flow that it belongs to. */
@@ -28,7 +30,12 @@ export const useLastStep = create<LastStep & { key?: string }>(() => ({}));
 
 export function announce(key: string, verdict?: Verdict, posted?: Posted): void {
   if (verdict) signal(verdict);
-  useLastStep.setState({ key, verdict, posted });
+  useLastStep.setState({ key, verdict, posted, saved: posted?.title });
+}
+
+export function announceUndone(key: string): void {
+  signal({ tone: 'right' });
+  useLastStep.setState({ key, saved: 'The move is undone' }, true);
 }
 
 export const NOT_SAVED: Verdict = {

@@ -71,6 +71,7 @@ function Tabs(): ReactElement {
       screenOptions={{
         headerShown: false,
         tabBarShowLabel: labelsFit,
+        tabBarLabelPosition: 'below-icon',
         tabBarActiveTintColor: colors.accent,
         tabBarInactiveTintColor: colors.muted,
         tabBarLabelStyle: { fontFamily: FONTS.medium, fontSize: 12, marginHorizontal: -5, maxWidth: '125%' },

@@ -20,7 +20,7 @@ import { useCountFlow } from './use-count-flow';
 
 /** A stock count, one bin at a time. What is entered stays on the phone until it is submitted or discarded. */
 export function CountScreen({ route, navigation }: RouteProps<'Count'>): ReactElement {
-  const { facts, draft, verdict, posted, send, scan, wants } = useCountFlow(route.params.taskId);
+  const { facts, draft, verdict, posted, saved, send, scan, wants } = useCountFlow(route.params.taskId);
   const [discarding, setDiscarding] = useState(false);
   const { camera, keyboard, typeButton } = useScanInput({
     misses: draft.misses,
@@ -96,7 +96,7 @@ export function CountScreen({ route, navigation }: RouteProps<'Count'>): ReactEl
   return (
     <ScanScreen
       {...header}
-      step={{ prompt: countPrompt(draft, facts), verdict, saved: posted?.title }}
+      step={{ prompt: countPrompt(draft, facts), verdict, saved }}
       actions={actions}
       overlays={overlays}
     >

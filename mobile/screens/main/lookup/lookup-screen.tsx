@@ -33,7 +33,7 @@ function moveTaker({ facts, draft }: StandingFreeMove): ScanTaker {
 /** Shows where a scanned item is, or opens a scanned bin for a move without a task. One camera serves both. */
 export function LookupScreen({ route, navigation }: RouteProps<'Lookup'>): ReactElement {
   const { facts, read, scan, openBin } = useScanAnything();
-  const { verdict, posted } = useLastStepOf(FREE_MOVE);
+  const { verdict, posted, saved } = useLastStepOf(FREE_MOVE);
   const [misses, setMisses] = useState(0);
   const [keypad, setKeypad] = useState(false);
   useDrafts((state) => state[FREE_MOVE]);
@@ -79,7 +79,7 @@ export function LookupScreen({ route, navigation }: RouteProps<'Lookup'>): React
       title={move ? `Bin ${binCode(move.facts.stock, move.draft.sourceId)}` : (item?.name ?? 'Look up')}
       subtitle={(move?.facts ?? facts)?.site.name}
       onBack={navigation.goBack}
-      step={{ prompt, verdict, saved: posted?.title }}
+      step={{ prompt, verdict, saved }}
       actions={actions}
       overlays={overlays}
     >

@@ -22,7 +22,7 @@ export function WorkScreen({ route, navigation }: RouteProps<'Work'>): ReactElem
   const { taskId } = route.params;
   const flow = useLineFlow(taskId);
   const [question, setQuestion] = useState<LineQuestion>();
-  const { facts, draft, verdict, posted } = flow;
+  const { facts, draft, verdict, posted, saved } = flow;
   const close = (): void => setQuestion(undefined);
   const send = (event: LineEvent): void => {
     close();
@@ -41,7 +41,7 @@ export function WorkScreen({ route, navigation }: RouteProps<'Work'>): ReactElem
     onCannotScan: () => send({ type: 'cannot-scan' }),
   });
   const header = { title: facts ? TASK_TYPES[facts.task.type].name : 'Task', onBack: navigation.goBack };
-  const said = { verdict, saved: posted?.title };
+  const said = { verdict, saved };
   const line = facts && draft && lineOf(draft, facts.task);
   if (!facts || !draft || !line) {
     const task = facts?.task;
