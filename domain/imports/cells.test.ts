@@ -10,6 +10,8 @@ const notWhole = expect.stringContaining('not a whole number');
 test.each([
   ['1200', ',', 1200],
   ['1,200', ',', 1200],
+  ['１２００', ',', 1200],
+  ['1²', ',', notWhole],
   ['1,000', ',', 1000],
   ['1 200', ',', 1200],
   ['1\u00a0200', ';', 1200],

@@ -54,10 +54,12 @@ export function readCode(cell: NonNullable<Cell>): string | Unreadable {
   return readText(cell);
 }
 
+const FULL_WIDTH = /[\uff01-\uff5e]+/g;
+
 function fromText<Value>(cell: NonNullable<Cell>, read: (text: string) => Value | Unreadable): Value | Unreadable {
   if (cell instanceof Date) return new Unreadable('This is a date. Format the column as General, and enter it again.');
   const text = readText(cell);
-  return text instanceof Unreadable ? text : read(text);
+  return text instanceof Unreadable ? text : read(text.replace(FULL_WIDTH, (wide) => wide.normalize('NFKC')));
 }
 
 const THOUSANDS_OR_DECIMALS = /^([1-9]\d{0,2})([.,])(\d{3})$/;

@@ -59,6 +59,9 @@ export function isTotalRow(cells: readonly Cell[]): boolean {
   return /^(grand )?totals?:?$/i.test(word ?? '') && sums.every((sum) => /^[-\d\s.,']+$/.test(sum));
 }
 
+/** A line drawn in text, as under the header of a database's report, or the fence round a pasted table. */
+const RULED = /^\s*([-=_~`])\1{2,}\s*$/;
+
 /** Gives the reader of the rows under a header. A row with an error adds it to `errors`, and gives nothing. */
 export function rowReader<Kind extends ImportKind>(
   kind: Kind,
@@ -78,7 +81,7 @@ export function rowReader<Kind extends ImportKind>(
   return (cells, row) => {
     // A printed report repeats its header on each page.
     const repeatsHeader = columns.length > 1 && columns.every(({ position }) => cells[position] === headings[position]);
-    if (repeatsHeader || cells.every(isBlank)) return undefined;
+    if (repeatsHeader || cells.every((cell) => isBlank(cell) || RULED.test(String(cell)))) return undefined;
     if (separator && !cells.slice(header.width).every(isBlank)) {
       errors.add(row, null, `It has more cells than the header. Put a value that holds "${separator}" in quotes.`);
       return undefined;

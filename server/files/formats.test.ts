@@ -37,6 +37,7 @@ describeApi('files as people save them', (server) => {
     ['header case and spaces', CLEAN.replace('sku,name,barcode,unit', ' SKU ,Item Name,Bar_code*,UNIT')],
     ['a title with another separator', `Items, all sites, by name\n\nName:;North\n${joined(';')}`],
     ['empty rows', `\n,,,\n${CLEAN.replaceAll('\n', '\n\n, ,,\n')}\n,,,\n\n`],
+    ['ruled lines and a fence', `\`\`\`csv\n${CLEAN.replace('\n', '\n---,----,-------,----\n')}\n\`\`\``],
     ['a total row', `${CLEAN}\nTotal,,"1,200",\n\n`],
     ['no-break spaces and split accents', CLEAN.normalize('NFD').replace(' wide', '\u00a0wide')],
     ['a repeated header', CLEAN.replace('F-2', 'sku,name,barcode,unit\nF-2')],
