@@ -31,8 +31,8 @@ p { font-size: 3.2mm; line-height: 4mm; max-height: 8mm; overflow: hidden }
 .square p { max-height: 20mm }`;
 }
 
-function labelHtml({ title, detail, barcode }: Label): string {
-  const { svg, shape } = symbolFor(barcode);
+async function labelHtml({ title, detail, barcode }: Label): Promise<string> {
+  const { svg, shape } = await symbolFor(barcode);
   const size = title.length > LONGEST_LARGE_TITLE ? 'long' : 'short';
   return `<article class="${shape}">${svg}<div><h2 class="${size}">${escaped(title)}</h2><p>${escaped(detail)}</p></div></article>`;
 }
@@ -40,7 +40,7 @@ function labelHtml({ title, detail, barcode }: Label): string {
 export async function labelSheet(labels: Label[], paper: PaperLayout): Promise<string> {
   const pages: string[] = [];
   for (const page of inChunks(labels, paper.columns * paper.rows)) {
-    pages.push(`<section>${page.map(labelHtml).join('')}</section>`);
+    pages.push(`<section>${(await Promise.all(page.map(labelHtml))).join('')}</section>`);
     // Drawing is slow enough to hold up other people's moves.
     await setImmediate();
   }

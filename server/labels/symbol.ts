@@ -1,5 +1,3 @@
-import { toSVG } from 'bwip-js/node';
-
 // Beyond this, Code 128's bars on a 100 mm label are too thin for an office printer.
 const FITS_CODE_128 = /^[ -~]{1,24}$/;
 const ASCII = /^[ -~]*$/;
@@ -7,7 +5,9 @@ const ASCII = /^[ -~]*$/;
 const UTF8_MARK = '^ECI000026';
 
 /** The barcode as SVG, with the quiet zone that a scanner needs around it. */
-export function symbolFor(text: string): { svg: string; shape: 'bars' | 'square' } {
+export async function symbolFor(text: string): Promise<{ svg: string; shape: 'bars' | 'square' }> {
+  // The library is large, and most days nobody prints.
+  const { toSVG } = await import('bwip-js/node');
   if (FITS_CODE_128.test(text)) {
     const svg = toSVG({ bcid: 'code128', text, scale: 2, height: 14, paddingwidth: 12 });
     return { shape: 'bars', svg: svg.replace('<svg ', '<svg preserveAspectRatio="none" ') };
