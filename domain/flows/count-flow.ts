@@ -52,6 +52,8 @@ export interface CountRow {
   counted: number | null;
 }
 
+const NAME_ORDER = new Intl.Collator('en');
+
 export function openBin({ binId }: CountDraft, task: Task): TaskLine | undefined {
   return pendingLines(task).find(({ fromLocationId }) => fromLocationId === binId);
 }
@@ -60,16 +62,18 @@ export function hasCounts({ counts }: CountDraft): boolean {
   return Object.values(counts).some((tally) => tally !== null);
 }
 
-/** What is on record in the bin, then what else was found there. */
+/** What is on record in the bin, by name, then what else was found there. */
 export function countRows({ binId, counts }: CountDraft, stock: Floor): CountRow[] {
   if (!binId) return [];
-  const itemIds = new Set([...stock.contents(binId).map(({ itemId }) => itemId), ...Object.keys(counts)]);
-  return [...itemIds].map((itemId) => ({
+  const rowOf = (itemId: string): CountRow => ({
     itemId,
     name: stock.item(itemId)?.name ?? 'Removed item',
     onRecord: counts[itemId]?.onRecord ?? stock.onHand(binId, itemId),
     counted: counts[itemId]?.qty ?? null,
-  }));
+  });
+  const recorded = new Set(stock.contents(binId).map(({ itemId }) => itemId));
+  const found = Object.keys(counts).filter((itemId) => !recorded.has(itemId));
+  return [...[...recorded].map(rowOf).sort((a, b) => NAME_ORDER.compare(a.name, b.name)), ...found.map(rowOf)];
 }
 
 /** Blank is not zero, so a bin can be sent only once each of its items has a number. */
