@@ -1,7 +1,15 @@
 import { useIsFocused } from '@react-navigation/native';
-import { Activity, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { Freeze } from 'react-freeze';
 
-/** A screen out of sight keeps its state, but is not drawn again at every scan. */
+/**
+ * A screen out of sight keeps its state, but is not drawn again at every scan.
+ * Not `Activity`: under React 19.2 it wakes without the changes that stores had meanwhile.
+ */
 export function AsleepWhenHidden({ children }: { children: ReactNode }): ReactElement {
-  return <Activity mode={useIsFocused() ? 'visible' : 'hidden'}>{children}</Activity>;
+  const focused = useIsFocused();
+  // The screen is drawn once without focus before it sleeps, so that it lets go of the scanner.
+  const [wasFocused, setWasFocused] = useState(true);
+  useEffect(() => setWasFocused(focused), [focused]);
+  return <Freeze freeze={!focused && !wasFocused}>{children}</Freeze>;
 }
