@@ -5,6 +5,15 @@ export function figure(count: number): string {
   return NUMBERS.format(count);
 }
 
+// Made at first use, so that the app opens without it.
+let collator: Intl.Collator | undefined;
+
+/** As people count, A-2 comes before A-10. Neither database sorts that way. */
+export function compareNames(a: string, b: string): number {
+  collator ??= new Intl.Collator('en', { numeric: true });
+  return collator.compare(a, b);
+}
+
 export function plural(count: number, noun: string): string {
   return `${figure(count)} ${noun}${count === 1 ? '' : 's'}`;
 }

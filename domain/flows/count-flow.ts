@@ -2,6 +2,7 @@ import type { Scan } from '../barcode/reader';
 import type { Intent } from '../changes/change';
 import type { Floor } from '../stock/floor';
 import { pendingLines, type Task, type TaskLine } from '../tasks/task';
+import { compareNames } from '../words';
 import {
   type Attempts,
   couldNotScan,
@@ -52,8 +53,6 @@ export interface CountRow {
   counted: number | null;
 }
 
-const NAME_ORDER = new Intl.Collator('en');
-
 export function openBin({ binId }: CountDraft, task: Task): TaskLine | undefined {
   return pendingLines(task).find(({ fromLocationId }) => fromLocationId === binId);
 }
@@ -73,7 +72,7 @@ export function countRows({ binId, counts }: CountDraft, stock: Floor): CountRow
   });
   const recorded = new Set(stock.contents(binId).map(({ itemId }) => itemId));
   const found = Object.keys(counts).filter((itemId) => !recorded.has(itemId));
-  return [...[...recorded].map(rowOf).sort((a, b) => NAME_ORDER.compare(a.name, b.name)), ...found.map(rowOf)];
+  return [...[...recorded].map(rowOf).sort((a, b) => compareNames(a.name, b.name)), ...found.map(rowOf)];
 }
 
 /** Blank is not zero, so a bin can be sent only once each of its items has a number. */

@@ -1,6 +1,7 @@
 import { nameKey } from '@fieldops/domain/barcode/keys';
 import type { Address } from '@fieldops/domain/catalog';
 import type { User } from '@fieldops/domain/people';
+import { compareNames } from '@fieldops/domain/words';
 import { sql } from 'kysely';
 import { sitesById } from '../catalog/sites';
 import { hasWords, orNone } from '../db/paging';
@@ -53,7 +54,5 @@ export async function searchAddresses(db: Db, user: User, search: string): Promi
   const distinct = new Map(
     [...imported, ...delivered, ...sites].reverse().map((found) => [nameKey(found.address), found]),
   );
-  return [...distinct.values()]
-    .sort((a, b) => a.address.localeCompare(b.address, 'en', { numeric: true }))
-    .slice(0, MOST_FOUND);
+  return [...distinct.values()].sort((a, b) => compareNames(a.address, b.address)).slice(0, MOST_FOUND);
 }

@@ -1,7 +1,7 @@
 import { type LabelQuery, MAX_LABELS } from '@fieldops/domain/api/labels';
 import { nameKey } from '@fieldops/domain/barcode/keys';
 import { refusal } from '@fieldops/domain/refusals';
-import { plural } from '@fieldops/domain/words';
+import { compareNames, plural } from '@fieldops/domain/words';
 import { sql } from 'kysely';
 import { IN_USE } from '../catalog/uniqueness';
 import { hasWords } from '../db/paging';
@@ -13,13 +13,10 @@ export interface Label {
   barcode: string;
 }
 
-// As people count, A-2 comes before A-10. Neither database sorts that way.
-const { compare } = new Intl.Collator('en', { numeric: true });
-
 /** A range that ends at A-3 takes in A-3-1, but not A-30. */
 function inRange(code: string, from: string, to: string): boolean {
   const splitsNumber = /\d$/.test(to) && /\d/.test(code.charAt(to.length));
-  return compare(code, from) >= 0 && (compare(code, to) <= 0 || (code.startsWith(to) && !splitsNumber));
+  return compareNames(code, from) >= 0 && (compareNames(code, to) <= 0 || (code.startsWith(to) && !splitsNumber));
 }
 
 async function binLabels(db: Db, { siteId, locationId, from = '', to = '' }: LabelQuery): Promise<Label[]> {
@@ -31,7 +28,7 @@ async function binLabels(db: Db, { siteId, locationId, from = '', to = '' }: Lab
   if (locationId) bins = bins.where('id', '=', locationId);
   return (await bins.execute())
     .filter(({ codeKey }) => inRange(codeKey, nameKey(from), nameKey(to)))
-    .sort((a, b) => compare(a.codeKey, b.codeKey))
+    .sort((a, b) => compareNames(a.codeKey, b.codeKey))
     .map(({ code, barcode }) => ({ title: code, detail: barcode === code ? '' : barcode, barcode }));
 }
 

@@ -3,6 +3,7 @@ import { nameKey } from '@fieldops/domain/barcode/keys';
 import { canEnterSite, nameOf, type User } from '@fieldops/domain/people';
 import { refusal } from '@fieldops/domain/refusals';
 import { HELD_STATUSES } from '@fieldops/domain/tasks/states';
+import { compareNames } from '@fieldops/domain/words';
 import { siteById } from '../catalog/sites';
 import { type Page, pageOfList } from '../db/paging';
 import type { Store } from '../db/store';
@@ -11,8 +12,6 @@ import { userTopic } from '../live/topics';
 import { handOver } from '../tasks/assignment';
 import { heldTasks } from '../tasks/queries';
 import { countAdmins, lockUser, saveUser, siteIdsFor, toUser } from './users';
-
-const byName = new Intl.Collator('en', { numeric: true });
 
 function waitsForApproval(user: User): boolean {
   return user.active && (user.roleRequested !== null || (user.role !== 'admin' && user.siteIds.length === 0));
@@ -46,7 +45,7 @@ export async function listPeople(
       (a, b) =>
         Number(waitsForApproval(b)) - Number(waitsForApproval(a)) ||
         Number(b.active) - Number(a.active) ||
-        byName.compare(nameOf(a), nameOf(b)),
+        compareNames(nameOf(a), nameOf(b)),
     );
   return pageOfList(people, query.cursor);
 }
